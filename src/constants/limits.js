@@ -1,0 +1,15 @@
+export const LIMITS = {
+  freeItems: 10,
+  nameLength: 80,
+  labelLength: 40,
+  notesLength: 2000,
+  rows: 30,
+  value: 100000,
+  radiusMin: 50,
+  radiusMax: 5000,
+  backupItems: 100000,
+  backupRecordMegabytes: 20,
+  backupDepth: 16,
+};
+
+export const DEFAULT_RADIUS = 300;

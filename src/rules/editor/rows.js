@@ -1,0 +1,43 @@
+import { LIMITS } from "@/constants/limits";
+import { SYSTEM_UNIT } from "@/constants/units";
+import { caseKey } from "@/rules/text";
+
+const isBlank = (text) => text.trim() === "";
+
+/** A row that takes the unit of the one before it. */
+export const nextRow = (rows, id, unitSystem) => ({
+  id,
+  label: "",
+  text: "",
+  unit: rows.at(-1)?.unit ?? SYSTEM_UNIT[unitSystem],
+  template: null,
+});
+
+/** A row made from a template field, which it remembers so as to tell whether it was touched. */
+export const templateRow = (field, id) => ({ id, ...field, text: "", template: field });
+
+const keepsTemplateLabel = (row) => row.label === row.template?.label;
+
+/** Dropped on save: a template row without a value, or a wholly blank one. */
+export const isUnusedRow = (row) =>
+  isBlank(row.text) && (isBlank(row.label) || keepsTemplateLabel(row));
+
+export const areUntouched = (rows) =>
+  rows.every(
+    (row) => isBlank(row.text) && keepsTemplateLabel(row) && row.unit === row.template.unit,
+  );
+
+/** The template fields whose labels no row has yet: those that fit, and how many do not. */
+export function fieldsToAdd(rows, template) {
+  const present = new Set(rows.map((row) => caseKey(row.label)));
+  const missing = template.filter((field) => !present.has(caseKey(field.label)));
+  const fitting = missing.slice(0, LIMITS.rows - rows.length);
+  return { fitting, leftOut: missing.length - fitting.length };
+}
+
+export function withRowMoved(rows, from, to) {
+  if (to < 0 || to >= rows.length) return rows;
+  const moved = [...rows];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}

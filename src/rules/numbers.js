@@ -1,0 +1,7 @@
+/** The shortest decimal that reads back as `value`, never with an exponent. */
+export function plainDecimal(value) {
+  const [digits, exponent] = String(value).split("e-");
+  return exponent ? `0.${"0".repeat(exponent - 1)}${digits.replace(".", "")}` : digits;
+}
+
+export const showNumber = (value, decimalMark) => plainDecimal(value).replace(".", decimalMark);

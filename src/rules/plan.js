@@ -1,0 +1,20 @@
+import { LIMITS } from "@/constants/limits";
+import { t } from "@/constants/strings";
+import { showDay } from "@/rules/dates";
+
+export const NO_ENTITLEMENT = { isPremium: false, expiresAt: null, checkedAt: null, isLive: false };
+
+/** Whether Premium holds at `now`. `isLive` is true while the store's last check was answered. */
+export function premiumHolds({ isPremium, expiresAt, checkedAt, isLive }, now) {
+  if (!isPremium) return false;
+  const end = Date.parse(expiresAt);
+  // A store may vouch for a period with no end, or one just over (a grace period).
+  const vouchedFor = isLive && !(end > Date.parse(checkedAt));
+  return vouchedFor || end > now;
+}
+
+export const hasRoomFor = (added, itemCount, isPremium) =>
+  isPremium || itemCount + added <= LIMITS.freeItems;
+
+export const describePeriod = (expiresAt) =>
+  expiresAt ? t("plan.until", { day: showDay(expiresAt) }) : t("plan.active");

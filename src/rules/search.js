@@ -1,0 +1,38 @@
+import { straightenQuotes } from "@/rules/text";
+
+const PLAIN = /^[ -&(-_a-~]*$/;
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible characters.
+// Other combining marks, such as Devanagari vowels, are letters to their readers and stay.
+const IGNORED =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u0640\u00ad\u200b-\u200f\ufe0e\ufe0f]/g;
+// Letters whose stroke or ligature Unicode does not take apart.
+const BASE_LETTERS = { ø: "o", ł: "l", đ: "d", ð: "d", ħ: "h", ŧ: "t", æ: "ae", œ: "oe", ς: "σ" };
+const WITH_BASE_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
+
+// Lower, upper, lower brings ẞ, ß and SS together, and the Turkish ı and i.
+const foldFully = (text) =>
+  straightenQuotes(text)
+    .normalize("NFKD")
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(IGNORED, "")
+    .replace(WITH_BASE_LETTER, (letter) => BASE_LETTERS[letter])
+    .replace(/''/g, '"');
+
+/** Text without case, accents, character width or quote style. Plain ASCII skips `normalize`. */
+export const foldText = (text) =>
+  (PLAIN.test(text) ? text.toLowerCase() : foldFully(text)).replace(/\s+/g, " ").trim();
+
+/** The entries whose name or category holds the query, in the order given. */
+export function findEntries(entries, query, categories) {
+  const wanted = foldText(query);
+  if (wanted === "") return entries;
+  const categoryIds = new Set();
+  for (const { id, searchText } of categories.values()) {
+    if (searchText.includes(wanted)) categoryIds.add(id);
+  }
+  return entries.filter(
+    (entry) => entry.searchText.includes(wanted) || categoryIds.has(entry.categoryId),
+  );
+}
