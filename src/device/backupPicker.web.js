@@ -1,0 +1,10 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { blobReader } from "@/device/blobReader";
+import { releaseUri } from "@/device/files";
+
+export async function pickBackupFile() {
+  const { canceled, assets } = await getDocumentAsync({ type: "*/*", base64: false });
+  if (canceled) return null;
+  const [{ file, uri }] = assets;
+  return { open: async () => blobReader(file), release: () => releaseUri(uri) };
+}

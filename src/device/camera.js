@@ -1,0 +1,49 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { AppFailure } from "@/rules/errors";
+
+const LONGEST_SIDE = 1600;
+const JPEG_QUALITY = 0.8;
+const PICKER_OPTIONS = { mediaTypes: ["images"] };
+
+const uriOf = (result) => result?.assets?.[0]?.uri ?? null;
+
+async function launchCamera() {
+  // The iOS camera rejects unless permission was asked for first. The library needs none.
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new AppFailure("cameraDenied");
+  return ImagePicker.launchCameraAsync(PICKER_OPTIONS);
+}
+
+const SOURCES = {
+  camera: launchCamera,
+  library: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
+  // Android may end the app while its camera is open, and keeps the picture for the next launch.
+  interrupted: () => ImagePicker.getPendingResultAsync(),
+};
+
+/** The address of a picture from "camera", "library" or "interrupted", or null if there is none. */
+export async function pickPicture(source) {
+  try {
+    return uriOf(await SOURCES[source]());
+  } catch (error) {
+    if (!/PERMISSION/.test(error?.code)) throw error;
+    throw new AppFailure(source === "camera" ? "cameraDenied" : "libraryDenied");
+  }
+}
+
+/** Re-encodes a picture upright and without its tags. The bounds only ever shrink it. */
+export async function compressPicture(uri) {
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: LONGEST_SIDE,
+    maxHeight: LONGEST_SIDE,
+  });
+  let image;
+  try {
+    image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    image?.release();
+    context.release();
+  }
+}

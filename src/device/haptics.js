@@ -1,0 +1,5 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+
+/** `kind` is "Success", "Warning" or "Error". A phone that cannot vibrate is no failure. */
+export const vibrateFor = (kind) =>
+  notificationAsync(NotificationFeedbackType[kind]).catch(() => {});

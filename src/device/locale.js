@@ -1,0 +1,4 @@
+import { getLocales } from "expo-localization";
+
+// Read once, so that a number shown with one mark is never read back with another.
+export const DECIMAL_MARK = getLocales()[0]?.decimalSeparator === "," ? "," : ".";

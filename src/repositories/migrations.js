@@ -1,0 +1,51 @@
+// Migration n takes a database from version n - 1 to n. A released one never changes: add another.
+//
+// Decimals are TEXT holding a JSON number. SQLite's own conversion between text and REAL can
+// change the last digits, and a value must come back exactly as it was entered.
+export const MIGRATIONS = [
+  `
+  CREATE TABLE categories (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    isBuiltIn INTEGER NOT NULL,
+    templateFields TEXT NOT NULL
+  ) STRICT;
+
+  -- Rows for items to refer to. Their names and templates come with the app.
+  INSERT INTO categories SELECT value, value, 1, '[]'
+  FROM json_each('["furniture","storage","room","appliance","clothing","shoes","other"]');
+
+  CREATE TABLE items (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    categoryId TEXT NOT NULL REFERENCES categories (id),
+    notes TEXT NOT NULL,
+    photoPath TEXT,
+    isSample INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX itemsByCategory ON items (categoryId);
+
+  CREATE TABLE measurements (
+    id TEXT NOT NULL UNIQUE,
+    itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+    label TEXT NOT NULL,
+    value TEXT NOT NULL,
+    unit TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    UNIQUE (itemId, position)
+  ) STRICT;
+
+  CREATE TABLE places (
+    itemId TEXT PRIMARY KEY REFERENCES items (id) ON DELETE CASCADE,
+    latitude TEXT NOT NULL,
+    longitude TEXT NOT NULL,
+    label TEXT,
+    radiusMeters INTEGER NOT NULL
+  ) STRICT;
+
+  -- One JSON value each: the entitlement cache, the editor's draft, a restore's pending settings.
+  CREATE TABLE slots (name TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+  `,
+];

@@ -1,0 +1,36 @@
+import { selectCustomCategories } from "@/repositories/categories";
+import { openDatabase, withDatabase } from "@/repositories/database";
+import { selectEntries, selectItem } from "@/repositories/items";
+import { selectSettings, settlePendingSettings } from "@/repositories/settings";
+import { draftSlot, entitlementSlot } from "@/repositories/slots";
+import { startBilling } from "@/services/premium";
+import { sweepFiles } from "@/services/storedFiles";
+
+/** All that the list shows: `{ entries, categories, settings }`. */
+export const loadCollection = () =>
+  withDatabase(async (db) => {
+    const [entries, categories, settings] = await Promise.all([
+      selectEntries(db),
+      selectCustomCategories(db),
+      selectSettings(db),
+    ]);
+    return { entries, categories, settings };
+  });
+
+const loadLeftovers = () =>
+  withDatabase(async (db) => {
+    const [entitlement, draft] = await Promise.all([entitlementSlot.read(db), draftSlot.read(db)]);
+    return { entitlement, draft, draftItem: draft && (await selectItem(db, draft.itemId)) };
+  });
+
+/** Opens the app's data. `draft` is an edit that was cut short, of `draftItem` or of a new item. */
+export async function openAppData() {
+  await openDatabase();
+  const { entitlement, draft, draftItem } = await loadLeftovers();
+  const collection = await loadCollection();
+  startBilling(entitlement);
+  withDatabase(settlePendingSettings);
+  const photos = new Set(collection.entries.map(({ photoPath }) => photoPath));
+  sweepFiles(photos.add(draft?.photoPath));
+  return { collection, draft, draftItem };
+}
