@@ -1,0 +1,34 @@
+// What the browser tests, the benchmarks and the picture scripts share.
+const fs = require("node:fs");
+const http = require("node:http");
+const path = require("node:path");
+const sirv = require("sirv");
+
+const onPath = (name) =>
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, name))
+    .find((file) => fs.existsSync(file));
+
+// CHROMIUM_PATH, else the one on PATH, else Playwright's own.
+const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? onPath("chromium") ?? onPath("chromium-browser"),
+};
+
+const PHONE = { viewport: { width: 390, height: 844 }, locale: "en-US", timezoneId: "UTC" };
+
+/** Listens on a free loopback port. Gives `{ url, close }`. */
+async function listen(handler) {
+  const server = http.createServer(handler);
+  await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
+
+const serveFolder = (folder) => listen(sirv(folder));
+
+module.exports = { launchOptions, listen, PHONE, serveFolder };

@@ -1,0 +1,48 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { PALETTES } from "@/constants/colors";
+import { SIZE } from "@/constants/sizes";
+import { PaletteContext } from "@/hooks/theme/usePalette";
+
+function paperThemeOf(palette) {
+  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+  const colors = {
+    primary: palette.primary,
+    error: palette.error,
+    background: palette.background,
+    outline: palette.outline,
+    onSurface: palette.text,
+    onSurfaceVariant: palette.muted,
+    inverseSurface: palette.text,
+    inverseOnSurface: palette.background,
+    backdrop: palette.scrim,
+  };
+  return { ...base, colors: { ...base.colors, ...colors } };
+}
+
+/** Follows the system's light or dark mode, and keeps the app a phone's width in a wide window. */
+export function AppTheme({ children }) {
+  const palette = PALETTES[useColorScheme()] ?? PALETTES.light;
+  const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  useEffect(() => {
+    setBackgroundColorAsync(palette.background);
+  }, [palette]);
+  return (
+    <PaletteContext value={palette}>
+      <ThemeProvider theme={paperTheme}>
+        <StatusBar style="auto" />
+        <View style={[styles.window, { backgroundColor: palette.background }]}>
+          <View style={styles.column}>{children}</View>
+        </View>
+      </ThemeProvider>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: "center" },
+  column: { flex: 1, width: "100%", maxWidth: SIZE.column, overflow: "hidden" },
+});

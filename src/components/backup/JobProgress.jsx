@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/common/AppText";
+import { TextButton } from "@/components/common/TextButton";
+import { SPACE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { usePalette } from "@/hooks/theme/usePalette";
+
+const CANNOT_STOP = ["sharing", "undoing"];
+
+export function JobProgress({ step, percent, onCancel }) {
+  const { surface, divider, primary } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const label = t(`backup.steps.${step}`);
+  useAnnouncement(label);
+  return (
+    <View style={[styles.card, { backgroundColor: surface, paddingBottom: bottom + SPACE.tiny }]}>
+      <AppText kind="label">{label}</AppText>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={[styles.track, { backgroundColor: divider }]}
+      >
+        <View style={[styles.track, { width: `${percent}%`, backgroundColor: primary }]} />
+      </View>
+      <TextButton
+        label={t("common.cancel")}
+        look="plain"
+        disabled={CANNOT_STOP.includes(step)}
+        onPress={onCancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.page, gap: SPACE.gap },
+  track: { height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+import { PickerField } from "@/components/form/PickerField";
+import { SIZE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { UNITS } from "@/constants/units";
+import { offerChoices } from "@/hooks/store/useFeedbackStore";
+
+export function UnitField({ number, unit, onChange }) {
+  async function choose() {
+    const chosen = await offerChoices({
+      title: t("editor.unit"),
+      selected: unit,
+      choices: UNITS.map((value) => ({ value, label: value, hint: t(`units.${value}`) })),
+    });
+    if (chosen) onChange(chosen);
+  }
+  return (
+    <PickerField
+      label={t("editor.unit")}
+      name={t("editor.unitOf", { number })}
+      text={unit}
+      onPress={choose}
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minWidth: SIZE.unit },
+});

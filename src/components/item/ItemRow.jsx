@@ -1,0 +1,73 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Tappable } from "@/components/common/Tappable";
+import { PictureTile } from "@/components/item/PictureTile";
+import { RADIUS, SIZE, SPACE } from "@/constants/sizes";
+import { DECIMAL_MARK } from "@/device/locale";
+import { useCategoryById } from "@/hooks/store/useItemStore";
+import { usePalette } from "@/hooks/theme/usePalette";
+import { showNumber } from "@/rules/numbers";
+
+/** A run of rows draws one card, so each is told whether it is the first or the last of its run. */
+export const ItemRow = memo(function ItemRow({ entry, note, isFirst, isLast, onOpen }) {
+  const { card, cardBorder, divider } = usePalette();
+  const category = useCategoryById(entry.categoryId);
+  const colors = {
+    backgroundColor: card,
+    borderColor: cardBorder,
+    borderBottomColor: isLast ? cardBorder : divider,
+  };
+  return (
+    <Tappable
+      testID="item-row"
+      onPress={() => onOpen(entry.id)}
+      style={[styles.row, colors, isFirst && styles.first, isLast && styles.last]}
+    >
+      <PictureTile photoPath={entry.photoPath} icon={category.icon} />
+      <View style={styles.text}>
+        <View style={[styles.line, styles.apart]}>
+          <AppText kind="label" numberOfLines={2} style={styles.part}>
+            {entry.name}
+          </AppText>
+          <AppText kind="tiny" tone="muted" style={styles.part}>
+            {note ? `${category.name} · ${note}` : category.name}
+          </AppText>
+        </View>
+        {/* Wraps rather than cuts: half a number would be a wrong number. */}
+        <View style={styles.line}>
+          {entry.preview.map(([label, value, unit], index) => (
+            <AppText key={index} kind="small" tone="muted" style={styles.part}>
+              {`${label} `}
+              <AppText kind="figure">{`${showNumber(value, DECIMAL_MARK)}\u00a0${unit}`}</AppText>
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.listRow,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.list,
+    paddingVertical: SPACE.small,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  text: { flex: 1, gap: SPACE.tiny },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.gap },
+  apart: { justifyContent: "space-between" },
+  part: { flexShrink: 1 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, TextInput, View } from "react-native";
+import { Glyph } from "@/components/common/Glyph";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { FONT, RADIUS, SIZE, SPACE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { chooseSort } from "@/hooks/items/itemActions";
+import { useSearchField } from "@/hooks/items/useSearchField";
+import { clearSearch } from "@/hooks/store/useItemStore";
+import { usePalette } from "@/hooks/theme/usePalette";
+
+export function SearchAndSort() {
+  const palette = usePalette();
+  const { text, onChangeText } = useSearchField();
+  const card = { backgroundColor: palette.card, borderColor: palette.cardBorder };
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.card, styles.box, card]}>
+        <Glyph name="magnify" />
+        <TextInput
+          aria-label={t("list.search")}
+          placeholder={t("list.searchHint")}
+          placeholderTextColor={palette.muted}
+          value={text}
+          onChangeText={onChangeText}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={[styles.input, { color: palette.text }]}
+        />
+        {text ? (
+          <GlyphButton name={t("list.clearSearch")} icon="close" onPress={clearSearch} />
+        ) : null}
+      </View>
+      <GlyphButton
+        name={t("list.sort")}
+        icon="sort"
+        tone="text"
+        onPress={chooseSort}
+        style={[styles.card, styles.sort, card]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    gap: SPACE.small,
+    marginHorizontal: SPACE.list,
+    marginTop: SPACE.list,
+  },
+  card: { minHeight: SIZE.search, borderWidth: 1, borderRadius: RADIUS.card },
+  box: { flex: 1, flexDirection: "row", alignItems: "center", paddingLeft: SPACE.gap },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: "stretch",
+    paddingHorizontal: SPACE.small,
+    fontSize: FONT.body,
+    outlineWidth: 0,
+  },
+  sort: { width: SIZE.search },
+});

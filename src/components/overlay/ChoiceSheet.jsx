@@ -1,0 +1,126 @@
+import { useEffect, useState } from "react";
+import { Animated, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Modal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/common/AppText";
+import { Glyph } from "@/components/common/Glyph";
+import { Tappable } from "@/components/common/Tappable";
+import { RADIUS, SIZE, SPACE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { usePalette } from "@/hooks/theme/usePalette";
+
+const DISMISS_DISTANCE = 70;
+
+// The sheet rises into place, and follows a finger that pulls its head down.
+function createMotion(dismiss) {
+  const drop = new Animated.Value(DISMISS_DISTANCE);
+  const settle = () =>
+    Animated.timing(drop, {
+      toValue: 0,
+      duration: 120,
+      useNativeDriver: Platform.OS !== "web",
+    }).start();
+  const { panHandlers } = PanResponder.create({
+    onStartShouldSetPanResponder: () => true,
+    onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(dy, 0)),
+    onPanResponderRelease: (_, { dy }) => (dy > DISMISS_DISTANCE ? dismiss() : settle()),
+  });
+  return { drop, settle, panHandlers };
+}
+
+function Choice({ label, hint, icon, isSelected, onPress }) {
+  return (
+    <Tappable
+      role="radio"
+      name={label}
+      accessibilityHint={hint}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.choice}
+    >
+      {icon ? <Glyph name={icon} tone={isSelected ? "primary" : "muted"} /> : null}
+      <View style={styles.words}>
+        <AppText kind="label" tone={isSelected ? "primary" : "text"} style={styles.word}>
+          {label}
+        </AppText>
+        {hint ? (
+          <AppText kind="small" tone="muted" style={styles.word}>
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      {isSelected ? <Glyph name="check" tone="primary" /> : null}
+    </Tappable>
+  );
+}
+
+export function ChoiceSheet({ title, choices, selected, close }) {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const dismiss = () => close(undefined);
+  const [{ drop, settle, panHandlers }] = useState(() => createMotion(dismiss));
+  useEffect(settle, [settle]);
+  useAnnouncement(title);
+  return (
+    <Modal
+      visible
+      onDismiss={dismiss}
+      overlayAccessibilityLabel={t("common.close")}
+      style={styles.wrapper}
+      contentContainerStyle={styles.surface}
+    >
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { backgroundColor: palette.card, transform: [{ translateY: drop }] }]}
+      >
+        <View style={styles.head} {...panHandlers}>
+          <View style={[styles.handle, { backgroundColor: palette.divider }]} />
+          <AppText role="heading" aria-level={2} kind="title">
+            {title}
+          </AppText>
+        </View>
+        <ScrollView
+          role="radiogroup"
+          aria-label={title}
+          contentContainerStyle={{ paddingBottom: bottom + SPACE.page }}
+        >
+          {choices.map(({ value, ...choice }) => (
+            <Choice
+              key={value}
+              {...choice}
+              isSelected={value === selected}
+              onPress={() => close(value)}
+            />
+          ))}
+        </ScrollView>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { justifyContent: "flex-end", marginBottom: 0 },
+  surface: { maxHeight: "88%", shadowOpacity: 0 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  head: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.gap, gap: SPACE.gap },
+  handle: { alignSelf: "center", width: 38, height: 4, borderRadius: 2 },
+  choice: {
+    minHeight: SIZE.search,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.page,
+    paddingHorizontal: SPACE.large,
+    paddingVertical: SPACE.small,
+  },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACE.gap,
+  },
+  word: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog } from "react-native-paper";
+import { AppText } from "@/components/common/AppText";
+import { GlyphBadge } from "@/components/common/GlyphBadge";
+import { TextButton } from "@/components/common/TextButton";
+import { RADIUS, SPACE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { usePalette } from "@/hooks/theme/usePalette";
+
+export function QuestionDialog({
+  icon,
+  title,
+  lines,
+  yes,
+  no = t("common.cancel"),
+  isDanger,
+  close,
+}) {
+  useAnnouncement(title);
+  return (
+    <Dialog
+      visible
+      onDismiss={() => close(false)}
+      style={[styles.dialog, { backgroundColor: usePalette().card }]}
+    >
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.frame}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <GlyphBadge icon={icon} tone={isDanger ? "error" : "primary"} />
+          <AppText role="heading" aria-level={2} kind="title" isCentred>
+            {title}
+          </AppText>
+          {lines.map((line) => (
+            <AppText key={line} tone="muted" isCentred>
+              {line}
+            </AppText>
+          ))}
+          <View style={styles.buttons}>
+            <TextButton
+              label={no}
+              look="neutral"
+              onPress={() => close(false)}
+              style={styles.button}
+            />
+            <TextButton
+              label={yes}
+              look={isDanger ? "danger" : "primary"}
+              onPress={() => close(true)}
+              style={styles.button}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: RADIUS.dialog, maxHeight: "90%", marginVertical: 0 },
+  frame: { flexShrink: 1, marginTop: 0 },
+  content: { padding: SPACE.page, paddingTop: SPACE.large, gap: SPACE.gap },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.gap, marginTop: SPACE.small },
+  // Equal side by side, and one above the other when a label needs more than its half.
+  button: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
+});

@@ -1,0 +1,28 @@
+import { Platform, StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { SIZE } from "@/constants/sizes";
+import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { hideResult } from "@/hooks/store/useFeedbackStore";
+
+const SHOWN_FOR = 4000;
+
+export function ResultBar({ text }) {
+  // Elsewhere the snackbar is a live region.
+  useAnnouncement(Platform.OS === "ios" && text);
+  return (
+    <Snackbar
+      visible
+      duration={SHOWN_FOR}
+      onDismiss={hideResult}
+      pointerEvents="none"
+      wrapperStyle={styles.wrapper}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above the tab bar. Taps pass through to whatever it covers.
+  wrapper: { bottom: SIZE.header },
+});

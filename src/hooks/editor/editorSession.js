@@ -1,0 +1,64 @@
+// One store per open editor. Each field reads only its own part, so typing re-renders one row.
+import { createContext, useContext } from "react";
+import { createStore, useStore } from "zustand";
+import { newId } from "@/device/ids";
+import { DECIMAL_MARK } from "@/device/locale";
+import { createFormController } from "@/hooks/form/formController";
+import { useItemStore } from "@/hooks/store/useItemStore";
+import { blankDraft, draftOfItem } from "@/rules/editor/draft";
+import { sameData } from "@/rules/sameData";
+import { forgetDraft, keepDraft } from "@/services/drafts";
+import { removePhotos } from "@/services/photos";
+
+/** For a new item or else the open one. `draft` is given when an unfinished edit is reopened. */
+export function createEditor({ isNew, draft }) {
+  const saved = isNew
+    ? blankDraft(draft?.itemId ?? newId())
+    : draftOfItem(useItemStore.getState().openItem, DECIMAL_MARK);
+  const store = createStore(() => ({
+    draft: draft ?? saved,
+    problems: {},
+    focusedRowId: null,
+    // "editing", "saving", or "closed" once saved or discarded
+    phase: "editing",
+    isAddingPhoto: false,
+    isLocating: false,
+  }));
+  // Photos that this edit stored. All but the one that is saved go when it ends.
+  const addedPhotos = new Set(
+    draft && draft.photoPath !== saved.photoPath ? [draft.photoPath] : [],
+  );
+  const hasChanges = (state) => !sameData(state.draft, saved);
+
+  return {
+    ...store,
+    isNew,
+    isReopened: Boolean(draft),
+    form: createFormController(),
+    addedPhotos,
+    hasChanges,
+    /** Changes the draft, and clears the problem shown on the field that changed. */
+    edit(changes, fieldKey) {
+      store.setState(({ draft: current, problems: { [fieldKey]: _, ...problems } }) => ({
+        draft: { ...current, ...changes },
+        problems,
+      }));
+    },
+    /** The stored draft is a safety net: if it cannot be written, Save still reports for itself. */
+    async storeDraft() {
+      const state = store.getState();
+      if (state.phase !== "editing") return;
+      await (hasChanges(state) ? keepDraft(state.draft) : forgetDraft()).catch(() => {});
+    },
+    async close(savedPhoto) {
+      store.setState({ phase: "closed" });
+      await removePhotos([...addedPhotos].filter((name) => name !== savedPhoto));
+    },
+  };
+}
+
+export const EditorContext = createContext(null);
+
+export const useEditor = () => useContext(EditorContext);
+
+export const useEditorState = (selector) => useStore(useEditor(), selector);

@@ -1,0 +1,26 @@
+import { explainDeviceFailure } from "@/hooks/settings/permissionHelp";
+import { keepDraft } from "@/services/drafts";
+import { addPhotoFrom, removePhotos } from "@/services/photos";
+
+/** `source` is "camera", "library" or "interrupted". */
+export async function addPhoto(editor, source) {
+  if (editor.getState().isAddingPhoto) return;
+  editor.setState({ isAddingPhoto: true });
+  try {
+    // Even an unchanged draft: if Android ends the app now, the picture needs its editor back.
+    await keepDraft(editor.getState().draft).catch(() => {});
+    const photoPath = await addPhotoFrom(source);
+    if (editor.getState().phase === "closed") return await removePhotos([photoPath]);
+    if (photoPath) {
+      editor.addedPhotos.add(photoPath);
+      editor.edit({ photoPath });
+    }
+  } catch (error) {
+    explainDeviceFailure(error, "photoFailed");
+  } finally {
+    editor.setState({ isAddingPhoto: false });
+    await editor.storeDraft();
+  }
+}
+
+export const removePhoto = (editor) => editor.edit({ photoPath: null });

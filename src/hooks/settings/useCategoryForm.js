@@ -1,0 +1,101 @@
+import { useRef, useState } from "react";
+import { t } from "@/constants/strings";
+import { newId } from "@/device/ids";
+import { createFormController } from "@/hooks/form/formController";
+import { discardQuestion, useLeaveGuard } from "@/hooks/form/useLeaveGuard";
+import { askUser, tellFailure, tellUser } from "@/hooks/store/useFeedbackStore";
+import { showCategories, useItemStore } from "@/hooks/store/useItemStore";
+import { useSettingsStore } from "@/hooks/store/useSettingsStore";
+import { rowFieldKey } from "@/rules/editor/formCheck";
+import { readCategoryForm } from "@/rules/editor/readCategoryForm";
+import { nextRow } from "@/rules/editor/rows";
+import { sameData } from "@/rules/sameData";
+import { deleteCategory, saveCategory } from "@/services/categories";
+
+function formOf(categoryId) {
+  const {
+    id = newId(),
+    name = "",
+    templateFields = [],
+  } = useItemStore.getState().categories.get(categoryId) ?? {};
+  return { id, name, rows: templateFields.map((field) => ({ id: newId(), ...field })) };
+}
+
+const askToDelete = ({ id, name }) =>
+  askUser({
+    icon: "trash-can-outline",
+    title: t("categories.deleteTitle"),
+    lines: [
+      t("categories.deleteText", {
+        name,
+        count: useItemStore.getState().entries.filter((entry) => entry.categoryId === id).length,
+      }),
+    ],
+    yes: t("common.delete"),
+    isDanger: true,
+  });
+
+/** The form for a custom category, or for a new one when `categoryId` is undefined. */
+export function useCategoryForm(navigation, categoryId) {
+  const [form] = useState(createFormController);
+  const [initial] = useState(() => formOf(categoryId));
+  const [values, setValues] = useState(initial);
+  const [problems, setProblems] = useState({});
+  const isWriting = useRef(false);
+  useLeaveGuard(!sameData(values, initial), () => isWriting.current || askUser(discardQuestion()));
+
+  function change(changes, fieldKey) {
+    setValues((current) => ({ ...current, ...changes(current) }));
+    setProblems(({ [fieldKey]: _, ...others }) => others);
+  }
+
+  async function writeAndLeave(write, message, fallback) {
+    if (isWriting.current) return;
+    isWriting.current = true;
+    try {
+      showCategories(await write());
+      if (navigation.isFocused()) navigation.goBack();
+      tellUser(message);
+    } catch (error) {
+      isWriting.current = false;
+      tellFailure(error, fallback);
+    }
+  }
+
+  return {
+    form,
+    values,
+    problems,
+    setName: (name) => change(() => ({ name }), "name"),
+    changeRow: (id, changes) =>
+      change(
+        ({ rows }) => ({ rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)) }),
+        rowFieldKey(id, "label"),
+      ),
+    removeRow: (id) => change(({ rows }) => ({ rows: rows.filter((row) => row.id !== id) })),
+    addRow() {
+      const id = newId();
+      change(({ rows }) => ({
+        rows: [...rows, nextRow(rows, id, useSettingsStore.getState().unitSystem)],
+      }));
+      form.focus(rowFieldKey(id, "label"));
+    },
+    async save() {
+      const others = [...useItemStore.getState().categories.values()].filter(
+        ({ id, isBuiltIn }) => !isBuiltIn && id !== values.id,
+      );
+      const read = readCategoryForm(values, others);
+      setProblems(read.problems);
+      if (form.showFirstProblem(read.problems)) return;
+      await writeAndLeave(() => saveCategory(read.category), t("editor.saved"), "saveFailed");
+    },
+    async remove() {
+      if (!(await askToDelete(initial))) return;
+      await writeAndLeave(
+        () => deleteCategory(initial.id),
+        t("categories.deleted"),
+        "changeFailed",
+      );
+    },
+  };
+}

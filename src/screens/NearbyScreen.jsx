@@ -1,0 +1,76 @@
+import { StyleSheet, View } from "react-native";
+import { BlankState } from "@/components/common/BlankState";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { Notice } from "@/components/common/Notice";
+import { ScreenFrame } from "@/components/common/ScreenFrame";
+import { Spinner } from "@/components/common/Spinner";
+import { TextButton } from "@/components/common/TextButton";
+import { EntryList } from "@/components/item/EntryList";
+import { SIZE, SPACE } from "@/constants/sizes";
+import { t } from "@/constants/strings";
+import { useNearby } from "@/hooks/nearby/useNearby";
+import { goToSystemSettings } from "@/hooks/settings/permissionHelp";
+
+function NearbyContent({ rows, distanceOf, failure, isVague, isLocating, refresh }) {
+  if (isLocating && rows.length === 0) {
+    return <BlankState icon="crosshairs-gps" title={t("nearby.locating")} />;
+  }
+  if (failure === "locationDenied") {
+    return (
+      <BlankState
+        icon="map-marker-off-outline"
+        title={t("errors.locationDenied")}
+        text={t("permissions.locationDenied")}
+      >
+        <TextButton label={t("common.openSettings")} onPress={goToSystemSettings} />
+      </BlankState>
+    );
+  }
+  if (failure) {
+    return (
+      <BlankState icon="crosshairs-question" title={t(`errors.${failure}`)}>
+        <TextButton label={t("common.retry")} onPress={refresh} />
+      </BlankState>
+    );
+  }
+  return (
+    <View style={styles.content}>
+      {isVague ? (
+        <Notice
+          icon="map-marker-question-outline"
+          title={t("nearby.vague")}
+          style={styles.notice}
+        />
+      ) : null}
+      {rows.length > 0 ? (
+        <EntryList rows={rows} noteOf={distanceOf} />
+      ) : (
+        <BlankState
+          icon="map-marker-radius-outline"
+          title={t("nearby.emptyTitle")}
+          text={t("nearby.emptyText")}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function NearbyScreen() {
+  const nearby = useNearby();
+  const action = nearby.isLocating ? (
+    <Spinner style={styles.spinner} />
+  ) : (
+    <GlyphButton name={t("nearby.refresh")} icon="refresh" tone="text" onPress={nearby.refresh} />
+  );
+  return (
+    <ScreenFrame isTab title={t("tabs.Nearby")} action={action}>
+      <NearbyContent {...nearby} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingTop: SPACE.list },
+  notice: { marginHorizontal: SPACE.list, marginBottom: SPACE.list },
+  spinner: { width: SIZE.touch },
+});

@@ -1,0 +1,53 @@
+import { AppText } from "@/components/common/AppText";
+import { GlyphBadge } from "@/components/common/GlyphBadge";
+import { Notice } from "@/components/common/Notice";
+import { PageScroll } from "@/components/common/PageScroll";
+import { ScreenFrame } from "@/components/common/ScreenFrame";
+import { Spinner } from "@/components/common/Spinner";
+import { TextButton } from "@/components/common/TextButton";
+import { PremiumBenefits } from "@/components/premium/PremiumBenefits";
+import { LIMITS } from "@/constants/limits";
+import { t } from "@/constants/strings";
+import { startSale } from "@/hooks/premium/sales";
+import { usePaywall } from "@/hooks/premium/usePaywall";
+import { describePeriod } from "@/rules/plan";
+
+function Price({ price }) {
+  if (price === undefined) return <Spinner />;
+  return (
+    <AppText kind={price ? "heading" : "body"} isCentred>
+      {price ?? t("paywall.noPrice")}
+    </AppText>
+  );
+}
+
+export default function PaywallScreen({ navigation }) {
+  const { isPremium, expiresAt, sale, price, notice } = usePaywall(navigation);
+  const saleProps = (kind) => ({
+    isBusy: sale === kind,
+    disabled: sale !== null,
+    onPress: () => startSale(kind),
+  });
+  return (
+    <ScreenFrame title={t("plan.premium")}>
+      <PageScroll>
+        <GlyphBadge icon="crown-outline" />
+        <AppText role="heading" aria-level={2} kind="heading" isCentred>
+          {t(isPremium ? "paywall.subscribed" : "paywall.pitch")}
+        </AppText>
+        <AppText tone="muted" isCentred>
+          {isPremium ? describePeriod(expiresAt) : t("paywall.freeLimit", LIMITS)}
+        </AppText>
+        <PremiumBenefits />
+        {isPremium ? null : (
+          <>
+            <Price price={price} />
+            <TextButton label={t("paywall.subscribe")} {...saleProps("purchase")} />
+          </>
+        )}
+        <TextButton label={t("paywall.restore")} look="tinted" {...saleProps("restore")} />
+        {notice ? <Notice icon="information-outline" title={notice} /> : null}
+      </PageScroll>
+    </ScreenFrame>
+  );
+}

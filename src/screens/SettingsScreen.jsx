@@ -1,0 +1,72 @@
+import { MenuRow } from "@/components/common/MenuRow";
+import { PageScroll } from "@/components/common/PageScroll";
+import { ScreenFrame } from "@/components/common/ScreenFrame";
+import { PlanRows } from "@/components/premium/PlanRows";
+import { REMINDER_DAYS, UNIT_SYSTEMS } from "@/constants/settings";
+import { t } from "@/constants/strings";
+import { removeSamples } from "@/hooks/items/sampleActions";
+import { openPremiumScreen } from "@/hooks/premium/sales";
+import { chooseSetting } from "@/hooks/settings/chooseSetting";
+import { useItemStore } from "@/hooks/store/useItemStore";
+import { useIsPremium } from "@/hooks/store/usePlanStore";
+import { useSettingsStore } from "@/hooks/store/useSettingsStore";
+import { describeLastBackup } from "@/rules/reminder";
+
+const showInterval = (count) => t("settings.reminderDays", { count });
+
+const chooseUnitSystem = () =>
+  chooseSetting("unitSystem", t("settings.unitSystem"), UNIT_SYSTEMS, (system) => ({
+    label: t(`views.${system}`),
+    hint: t(`settings.unitSystemHints.${system}`),
+  }));
+
+const chooseInterval = () =>
+  chooseSetting("reminderDays", t("settings.reminder"), REMINDER_DAYS, (days) => ({
+    label: showInterval(days),
+  }));
+
+export default function SettingsScreen({ navigation }) {
+  const { unitSystem, reminderDays, lastBackupAt } = useSettingsStore();
+  const isPremium = useIsPremium();
+  const entries = useItemStore((state) => state.entries);
+  const samples = entries.filter((entry) => entry.isSample).length;
+  return (
+    <ScreenFrame isTab title={t("tabs.Settings")}>
+      <PageScroll isFlush>
+        <PlanRows />
+        <MenuRow
+          icon="ruler"
+          label={t("settings.unitSystem")}
+          detail={t(`views.${unitSystem}`)}
+          onPress={chooseUnitSystem}
+        />
+        <MenuRow
+          icon="tag-multiple-outline"
+          label={t("settings.categories")}
+          onPress={() => navigation.navigate("Categories")}
+        />
+        <MenuRow
+          icon="content-save-outline"
+          label={t("settings.backup")}
+          detail={isPremium ? describeLastBackup(lastBackupAt) : t("settings.locked")}
+          end={isPremium ? undefined : "lock-outline"}
+          onPress={() => openPremiumScreen(navigation, "Backup")}
+        />
+        <MenuRow
+          icon="bell-outline"
+          label={t("settings.reminder")}
+          detail={showInterval(reminderDays)}
+          onPress={chooseInterval}
+        />
+        <MenuRow
+          icon="broom"
+          label={t("settings.removeSamples")}
+          detail={samples > 0 ? t("counts.items", { count: samples }) : t("settings.noSamples")}
+          end={null}
+          disabled={samples === 0}
+          onPress={removeSamples}
+        />
+      </PageScroll>
+    </ScreenFrame>
+  );
+}
