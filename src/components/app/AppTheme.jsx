@@ -2,13 +2,13 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import { PALETTES } from "@/constants/colors";
 import { SIZE } from "@/constants/sizes";
 import { PaletteContext } from "@/hooks/theme/usePalette";
 
+// Laid over Paper's default theme. Importing one of its themes by name would bundle all of Paper.
 function paperThemeOf(palette) {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
   const colors = {
     primary: palette.primary,
     error: palette.error,
@@ -20,13 +20,13 @@ function paperThemeOf(palette) {
     inverseOnSurface: palette.background,
     backdrop: palette.scrim,
   };
-  return { ...base, colors: { ...base.colors, ...colors } };
+  return { dark: palette.isDark, colors };
 }
 
 /** Follows the system's light or dark mode, and keeps the app a phone's width in a wide window. */
 export function AppTheme({ children }) {
   const palette = PALETTES[useColorScheme()] ?? PALETTES.light;
-  const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  const paperTheme = useTheme(useMemo(() => paperThemeOf(palette), [palette]));
   useEffect(() => {
     setBackgroundColorAsync(palette.background);
   }, [palette]);

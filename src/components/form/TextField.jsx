@@ -7,6 +7,7 @@ import { useFormController } from "@/hooks/form/formController";
 import { describeProblem } from "@/rules/errors";
 
 const NO_FONT_LIMIT = 0;
+const LABEL_ROOM = 6;
 // The keyboard stays up from field to field. `blurOnSubmit` is how the browser build is told.
 const LEADS_ON = { enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false };
 
@@ -68,6 +69,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: SPACE.small },
-  input: { flex: 1, minWidth: 0, fontSize: FONT.body },
+  // Paper adds room above the outline for its label, which would put a picker out of line.
+  input: { flex: 1, minWidth: 0, marginTop: -LABEL_ROOM, fontSize: FONT.body },
+
   outline: { borderRadius: RADIUS.field },
 });

@@ -7,7 +7,7 @@ import { t } from "@/constants/strings";
 import { usePalette } from "@/hooks/theme/usePalette";
 
 // Large, yet leaving the first measurements on screen.
-const PHOTO_SHARE = 0.27;
+const PHOTO_SHARE = 0.3;
 
 export function DetailHeading({ item, category }) {
   const height = useWindowDimensions().height * PHOTO_SHARE;

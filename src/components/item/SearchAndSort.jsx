@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Glyph } from "@/components/common/Glyph";
 import { GlyphButton } from "@/components/common/GlyphButton";
@@ -11,10 +12,11 @@ import { usePalette } from "@/hooks/theme/usePalette";
 export function SearchAndSort() {
   const palette = usePalette();
   const { text, onChangeText } = useSearchField();
+  const [isFocused, setIsFocused] = useState(false);
   const card = { backgroundColor: palette.card, borderColor: palette.cardBorder };
   return (
     <View style={styles.bar}>
-      <View style={[styles.card, styles.box, card]}>
+      <View style={[styles.card, styles.box, card, isFocused && { borderColor: palette.primary }]}>
         <Glyph name="magnify" />
         <TextInput
           aria-label={t("list.search")}
@@ -22,6 +24,8 @@ export function SearchAndSort() {
           placeholderTextColor={palette.muted}
           value={text}
           onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
@@ -58,6 +62,8 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     paddingHorizontal: SPACE.small,
     fontSize: FONT.body,
+    // The box around it shows the focus.
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
   sort: { width: SIZE.search },

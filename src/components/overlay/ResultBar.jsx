@@ -1,6 +1,6 @@
 import { Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
-import { SIZE } from "@/constants/sizes";
+import { SIZE, SPACE } from "@/constants/sizes";
 import { useAnnouncement } from "@/hooks/access/useAnnouncement";
 import { hideResult } from "@/hooks/store/useFeedbackStore";
 
@@ -23,6 +23,11 @@ export function ResultBar({ text }) {
 }
 
 const styles = StyleSheet.create({
-  // Above the tab bar. Taps pass through to whatever it covers.
-  wrapper: { bottom: SIZE.header },
+  // Above the tab bar and clear of the add button. Taps pass through to whatever it covers.
+  wrapper: {
+    bottom: SIZE.header + SPACE.small,
+    width: "auto",
+    left: 0,
+    right: SIZE.add + SPACE.page,
+  },
 });

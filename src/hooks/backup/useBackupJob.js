@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { t } from "@/constants/strings";
 import { createFlow, restoreFlow, undoFlow } from "@/hooks/backup/backupFlows";
 import { useLeaveGuard } from "@/hooks/form/useLeaveGuard";
-import { askUser, tellFailure, tellUser } from "@/hooks/store/useFeedbackStore";
+import { askUser, hideResult, tellFailure, tellUser } from "@/hooks/store/useFeedbackStore";
 import { judgePlan } from "@/hooks/store/usePlanStore";
 import { describeFailure, failureCode } from "@/rules/errors";
 import { canUndoRestore } from "@/services/backup/restore";
@@ -51,6 +51,7 @@ export function useBackupJob(navigation) {
     if (running.current) return;
     running.current = new AbortController();
     setFailure(null);
+    hideResult();
     onProgress("starting", 0);
     try {
       const message = await flow({ signal: running.current.signal, onProgress });

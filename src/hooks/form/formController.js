@@ -22,7 +22,8 @@ export function createFormController() {
           const above = top - frameTop - SPACE.large;
           const below = top + height - (frameTop + frameHeight) + SPACE.large;
           const distance = above < 0 ? above : Math.min(above, Math.max(below, 0));
-          if (distance) scroll.view?.scrollTo({ y: Math.max(scroll.offset + distance, 0) });
+          if (distance)
+            scroll.view?.scrollTo({ y: Math.max(scroll.offset + distance, 0), animated: false });
         }),
       ),
     );

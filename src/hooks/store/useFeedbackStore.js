@@ -17,7 +17,7 @@ function openOverlay(kind, props) {
       if (getState().overlay?.id === id) setState({ overlay: null });
       resolve(answer);
     };
-    setState({ overlay: { id, kind, props, close } });
+    setState({ overlay: { id, kind, props, close }, result: null });
   });
 }
 
