@@ -1,0 +1,71 @@
+// Everything that outlives the app's process, and what the world around the app will answer.
+const { connectionTo } = require("./sqlite");
+
+const WRITES = /^\s*(BEGIN|COMMIT|INSERT|UPDATE|DELETE|CREATE)/;
+const GRANTED = { status: "granted", granted: true, canAskAgain: true };
+
+function createPhone(SQL) {
+  const phone = {
+    database: new SQL.Database(),
+    asyncStorage: new Map(),
+    documents: "file:///mock/document/",
+    freeBytes: 1e9,
+    decimalMark: ".",
+    camera: { permission: GRANTED, picture: null, pending: null, error: null, whileOpen: null },
+    location: { permission: GRANTED, answerWhenAsked: GRANTED, asked: 0, fix: null },
+    pickedFile: null,
+    shared: [],
+    vibrations: [],
+    sqlLog: [],
+    writeLog: [],
+    /** `fault(description)` is shown each write before it happens: it may throw, or kill. */
+    fault: null,
+    process: null,
+
+    /** Ends the running app: nothing it does from now on has any effect. */
+    kill() {
+      if (phone.process) phone.process.isDead = true;
+    },
+
+    /** What a new process finds: whatever was committed. */
+    startProcess() {
+      phone.kill();
+      try {
+        phone.database.exec("ROLLBACK");
+      } catch {}
+      phone.database.exec("PRAGMA foreign_keys = OFF");
+      const process = {
+        isDead: false,
+        beforeWrite(description) {
+          if (!process.isDead) phone.fault?.(description);
+          if (process.isDead) throw new Error("The app was killed");
+          phone.writeLog.push(description);
+        },
+        openDatabase: () =>
+          connectionTo(phone.database, (sql) => {
+            phone.sqlLog.push(sql);
+            phone.onSql?.(sql);
+            if (WRITES.test(sql) || process.isDead)
+              process.beforeWrite(sql.trim().split(/\s+/, 3).join(" "));
+          }),
+      };
+      phone.process = process;
+    },
+
+    useDatabaseFile(bytes) {
+      phone.database = new SQL.Database(bytes);
+    },
+
+    /** Fails each write whose description matches, until `phone.fault` is cleared. */
+    failWrites(pattern, message = "I/O error") {
+      phone.fault = (description) => {
+        if (pattern.test(description)) throw new Error(message);
+      };
+    },
+
+    query: (sql) => phone.database.exec(sql)[0]?.values ?? [],
+  };
+  return phone;
+}
+
+module.exports = { createPhone, GRANTED };

@@ -1,0 +1,25 @@
+// expo-sqlite's async calls on sql.js, which is real SQLite.
+
+/** `beforeCall(sql)` runs first in every call, and may throw to fail it. */
+function connectionTo(database, beforeCall = () => {}) {
+  async function call(sql, params) {
+    // Like a native call, it answers later, so that overlapping work can really interleave.
+    await null;
+    beforeCall(sql);
+    return database.exec(sql, params);
+  }
+
+  async function getAllAsync(sql, params) {
+    const [{ columns, values } = { values: [] }] = await call(sql, params);
+    return values.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value])));
+  }
+
+  return {
+    execAsync: async (sql) => void (await call(sql)),
+    runAsync: async (sql, params) => void (await call(sql, params)),
+    getAllAsync,
+    getFirstAsync: async (sql, params) => (await getAllAsync(sql, params))[0] ?? null,
+  };
+}
+
+module.exports = { connectionTo };

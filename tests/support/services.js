@@ -1,0 +1,116 @@
+// The app without its screens.
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { phone, startProcess } from "./process";
+import { idOf } from "./seededData";
+
+const DAY = 24 * 60 * 60 * 1000;
+
+export const daysFromNow = (days) => new Date(Date.now() + days * DAY).toISOString();
+
+export const caseFile = (name) => readFileSync(path.join(__dirname, "../cases/backups", name));
+
+export const bytesOf = (document) => Buffer.from(JSON.stringify(document));
+
+/** Launches a new process and gives its services, with what launch read as `opened`. */
+export async function launchServices() {
+  startProcess();
+  const app = {
+    ...require("@/device/backupPicker"),
+    ...require("@/device/billing"),
+    ...require("@/services/backup/create"),
+    ...require("@/services/backup/restore"),
+    ...require("@/services/categories"),
+    ...require("@/services/drafts"),
+    ...require("@/services/items"),
+    ...require("@/services/launch"),
+    ...require("@/services/photos"),
+    ...require("@/services/premium"),
+    ...require("@/services/samples"),
+    ...require("@/services/settings"),
+    ...require("@/services/storedFiles"),
+  };
+  app.opened = await app.openAppData();
+  await app.afterSweep();
+  await app.loadCollection();
+
+  app.restoreFrom = async (bytes, job) => {
+    phone.pickedFile = bytes;
+    const file = await app.pickBackupFile();
+    try {
+      await app.inspectBackup(file);
+      await app.restoreBackup(file, job);
+    } finally {
+      await file.release().catch(() => {});
+    }
+  };
+  return app;
+}
+
+export async function launchPremium() {
+  const app = await launchServices();
+  await app.buyPremium();
+  return app;
+}
+
+/** Puts a backup's data on the phone, and leaves it on the free plan unless `premiumDays` is given. */
+export async function seedPhone(backup, { premiumDays, settings } = {}) {
+  const app = await launchPremium();
+  if (backup) await app.restoreFrom(Buffer.isBuffer(backup) ? backup : bytesOf(backup));
+  if (settings) await app.changeSettings(settings);
+  setCachedPremium(premiumDays);
+}
+
+export function setCachedPremium(days) {
+  const cached = { isPremium: days !== undefined, expiresAt: days ? daysFromNow(days) : null };
+  phone.database.run("UPDATE slots SET json = ? WHERE name = 'entitlement'", [
+    JSON.stringify(cached),
+  ]);
+}
+
+/** What the editor would hand to `saveItem`. */
+export const contentOf = (number, changes) => ({
+  id: idOf(number),
+  name: `Item ${number}`,
+  categoryId: "other",
+  notes: "",
+  photoPath: null,
+  measurements: [
+    {
+      id: idOf(number + 1e6),
+      itemId: idOf(number),
+      label: "Width",
+      value: number,
+      unit: "cm",
+      position: 0,
+    },
+  ],
+  place: null,
+  ...changes,
+});
+
+const rowsOf = (table, order, condition = "true") => {
+  const [{ columns, values } = { values: [] }] = phone.database.exec(
+    `SELECT * FROM ${table} WHERE ${condition} ORDER BY ${order}`,
+  );
+  return values.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value])));
+};
+
+/** The user's data straight from SQL and the disk, each photo as its bytes and not its name. */
+export const storedData = () => ({
+  items: rowsOf("items", "id").map(({ photoPath, ...item }) => ({
+    ...item,
+    photo: photoPath && phone.disk.read("photos", photoPath).toString("base64"),
+  })),
+  measurements: rowsOf("measurements", "itemId, position"),
+  categories: rowsOf("categories", "id", "NOT isBuiltIn"),
+  places: rowsOf("places", "itemId"),
+});
+
+/** Files that no item names. */
+export function strayFiles() {
+  const named = phone.query("SELECT photoPath FROM items").flat();
+  return ["photos", "outgoing", "incoming", "DocumentPicker", "ImagePicker", "ImageManipulator"]
+    .flatMap((folder) => phone.disk.list(folder))
+    .filter((name) => !named.includes(name));
+}
