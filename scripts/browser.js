@@ -16,10 +16,10 @@ const launchOptions = {
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: "en-US", timezoneId: "UTC" };
 
-/** Listens on a free loopback port. Gives `{ url, close }`. */
-async function listen(handler) {
+/** Listens on loopback, on a free port unless given one. Gives `{ url, close }`. */
+async function listen(handler, port = 0) {
   const server = http.createServer(handler);
-  await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
+  await new Promise((resolve) => server.listen(port, "127.0.0.1", resolve));
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     close() {

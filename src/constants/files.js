@@ -1,4 +1,5 @@
 // Photos are kept. The other two folders hold a backup on its way out or in, and may be emptied.
-export const FOLDERS = { photos: "photos", outgoing: "outgoing", incoming: "incoming" };
+// The incoming one is where the iOS picker leaves its copies, so that those are swept too.
+export const FOLDERS = { photos: "photos", outgoing: "outgoing", incoming: "DocumentPicker" };
 
 export const READ_CHUNK_BYTES = 256 * 1024;

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 import { FOLDERS } from "@/constants/files";
-import { openReader, removeFile, takeIntoFolder } from "@/device/files";
+import { openReader, releaseUri, removeFile, takeIntoFolder } from "@/device/files";
 
 const COPY_NAME = "picked.json";
 
@@ -14,13 +14,13 @@ export async function pickBackupFile() {
   });
   if (canceled) return null;
   const [{ uri }] = assets;
-  const release = () => removeFile(FOLDERS.incoming, COPY_NAME);
+  const removeCopy = () => removeFile(FOLDERS.incoming, COPY_NAME);
   let taken;
   return {
     async open() {
-      await (taken ??= release().then(() => takeIntoFolder(uri, FOLDERS.incoming, COPY_NAME)));
+      await (taken ??= removeCopy().then(() => takeIntoFolder(uri, FOLDERS.incoming, COPY_NAME)));
       return openReader(FOLDERS.incoming, COPY_NAME);
     },
-    release,
+    release: () => removeCopy().then(() => releaseUri(uri)),
   };
 }

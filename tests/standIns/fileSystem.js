@@ -39,6 +39,11 @@ function fileSystemFor(real, phone, process) {
         beforeWrite("append", this);
         await writeBytes(phone.garble?.(bytes) ?? bytes);
       };
+      const readBytes = handle.readBytes.bind(handle);
+      handle.readBytes = async (length) => {
+        if (phone.readDelay) await new Promise((resolve) => setTimeout(resolve, phone.readDelay));
+        return readBytes(length);
+      };
       return handle;
     }
   }

@@ -37,6 +37,15 @@ function runEntryFile() {
   return Root;
 }
 
+const wordsOf = (node) => (typeof node === "string" ? node : node.children.map(wordsOf).join(""));
+
+function textsIn(node) {
+  if (typeof node === "string" || node.props["aria-hidden"]) return [];
+  return node.type === "Text"
+    ? [wordsOf(node).replace(/\u00a0/g, " ")]
+    : node.children.flatMap(textsIn);
+}
+
 function closeApp() {
   // Killed first, so that nothing it does on the way out is kept.
   phone.kill();
@@ -63,7 +72,7 @@ export async function launch(prepare) {
   global.IS_REACT_ACT_ENVIRONMENT = true;
   const library = require("@testing-library/react-native/pure");
   const native = require("react-native");
-  const { act, fireEvent, render, within } = library;
+  const { act, fireEvent, render } = library;
   running = library;
 
   const listeners = new Set();
@@ -80,14 +89,6 @@ export async function launch(prepare) {
   }
   // Work that a tap starts is all promises, so it has ended once a moment has passed.
   const settle = () => wait(20).then(() => wait(20));
-  const wordsOf = (node) => (typeof node === "string" ? node : node.children.map(wordsOf).join(""));
-  const textsIn = (node) =>
-    within(node)
-      .queryAllByText(/./)
-      .filter((text) => !hasTextAbove(text, node))
-      .map((text) => wordsOf(text).replace(/\u00a0/g, " "));
-  const hasTextAbove = ({ parent }, top) =>
-    parent !== top && (parent.type === "Text" || hasTextAbove(parent, top));
 
   const app = {
     screen,

@@ -110,7 +110,7 @@ export const storedData = () => ({
 /** Files that no item names. */
 export function strayFiles() {
   const named = phone.query("SELECT photoPath FROM items").flat();
-  return ["photos", "outgoing", "incoming", "DocumentPicker", "ImagePicker", "ImageManipulator"]
+  return ["photos", "outgoing", "DocumentPicker", "ImagePicker", "ImageManipulator"]
     .flatMap((folder) => phone.disk.list(folder))
     .filter((name) => !named.includes(name));
 }

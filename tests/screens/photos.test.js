@@ -1,0 +1,80 @@
+import { phone } from "../support/process";
+import { launch, onNewPhones } from "../support/screens";
+import { jpegShapedBytes } from "../support/seededData";
+import { storedData, strayFiles } from "../support/services";
+
+onNewPhones();
+
+const [FIRST, SECOND] = [jpegShapedBytes(90, 1), jpegShapedBytes(90, 2)];
+const savedPhoto = () => Buffer.from(storedData().items[0].photo ?? "", "base64");
+
+async function saveWithPhoto() {
+  const app = await launch();
+  phone.camera.picture = FIRST;
+  await app.startItem("Nook");
+  await app.tap("Choose photo");
+  await app.tap("Save");
+  return app;
+}
+
+test("a photo is bounded to 1600 px at JPEG 0.8, and still shows after the documents folder moves", async () => {
+  await saveWithPhoto();
+  expect(phone.lastEncoding).toEqual({
+    maxWidth: 1600,
+    maxHeight: 1600,
+    format: "jpeg",
+    compress: 0.8,
+  });
+  expect(strayFiles()).toEqual([]);
+  phone.disk.moveDocuments("file:///mock/after-update/");
+  const app = await launch();
+  await app.open("Nook");
+  const [{ uri }] = app.control("Photo of Nook").props.source;
+  expect([uri.includes("after-update"), phone.disk.readUri(uri)]).toEqual([true, FIRST]);
+});
+
+test.each([
+  ["Take photo", SECOND],
+  ["Remove photo", Buffer.alloc(0)],
+])("%s takes effect on Save only, and leaves no file behind", async (action, result) => {
+  const app = await saveWithPhoto();
+  phone.camera.picture = SECOND;
+  for (const name of ["Edit", action, "Back", "Discard"]) await app.tap(name);
+  expect([savedPhoto(), strayFiles()]).toEqual([FIRST, []]);
+  for (const name of ["Edit", action, "Save"]) await app.tap(name);
+  expect([savedPhoto(), strayFiles()]).toEqual([result, []]);
+});
+
+test("a picture taken while the system ended the app arrives in the reopened draft", async () => {
+  let app = await launch();
+  phone.camera.whileOpen = () => new Promise(() => {});
+  await app.startItem("Nook");
+  await app.tap("Take photo");
+  phone.camera.pending = FIRST;
+  app = await launch();
+  await app.tap("Save");
+  expect([storedData().items[0].name, savedPhoto()]).toEqual(["Nook", FIRST]);
+});
+
+test("Save waits for a photo that is on its way", async () => {
+  const app = await launch();
+  phone.camera.picture = FIRST;
+  phone.camera.whileOpen = () => new Promise((resolve) => setTimeout(resolve, 1000));
+  await app.startItem("Nook");
+  await app.choose("Choose photo", "Save");
+  await app.wait(1100);
+  expect(savedPhoto()).toEqual(FIRST);
+});
+
+test.each([
+  ["Take photo", { permission: { granted: false } }, "Camera access is off"],
+  ["Choose photo", { error: "ERR_USER_REJECTED_PERMISSIONS" }, "Photo access is off"],
+])("a refusal of %s is explained, with a link to Settings", async (action, refusal, title) => {
+  Object.assign(phone.camera, refusal);
+  const app = await launch();
+  app.native.Linking.openSettings = jest.fn(async () => {});
+  await app.choose("Add item", action);
+  expect(app.shows(title)).toBe(true);
+  await app.tap("Open Settings");
+  expect(app.native.Linking.openSettings).toHaveBeenCalledTimes(1);
+});

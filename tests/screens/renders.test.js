@@ -1,0 +1,45 @@
+import { launch, onNewPhones } from "../support/screens";
+import { seededBackup } from "../support/seededData";
+import { seedPhone } from "../support/services";
+
+onNewPhones();
+
+/** Gives the way to ask which elements with this testID were rendered since. */
+function watchRenders(app, testID) {
+  // Every render of a row makes new props for its outermost element.
+  const propsNow = () =>
+    app.screen.queryAllByTestId(testID, { includeHiddenElements: true }).map(({ props }) => props);
+  const before = new Set(propsNow());
+  return () => propsNow().flatMap((props, at) => (before.has(props) ? [] : [at + 1]));
+}
+
+test("typing in one row of a 30-row item re-renders that row only", async () => {
+  await seedPhone(seededBackup(1, 1, 30));
+  const app = await launch();
+  await app.open(app.names()[0]);
+  await app.tap("Edit");
+  let rendered = watchRenders(app, "editor-row");
+  await app.enter("Value 17", "12");
+  await app.type("Label 17", "Depth inside");
+  expect(rendered()).toEqual([17]);
+  rendered = watchRenders(app, "editor-row");
+  await app.type("Name", "Other name");
+  expect(rendered()).toEqual([]);
+});
+
+test("in the list, a save re-renders its own row, and a keystroke that keeps all rows none", async () => {
+  const backup = seededBackup(8, 1);
+  backup.items.forEach((item, at) => (item.name = `Item ${at + 1}`));
+  await seedPhone(backup, { settings: { sortKey: "name" } });
+  const app = await launch();
+  await app.open("Item 4");
+  await app.tap("Edit");
+  let rendered = watchRenders(app, "item-row");
+  await app.type("Value 1", "7");
+  await app.tap("Save");
+  expect(rendered()).toEqual([4]);
+  await app.tap("Back");
+  rendered = watchRenders(app, "item-row");
+  await app.search("item");
+  expect([app.shows("8 results"), rendered()]).toEqual([true, []]);
+});
