@@ -5,6 +5,7 @@ import { App } from "@/App";
 import { startCrashReports } from "@/device/crashReports";
 import { launchApp } from "@/hooks/store/useLaunchStore";
 
-startCrashReports();
 launchApp();
 registerRootComponent(App);
+// Last: it loads its code through Expo, which has to be running.
+startCrashReports();

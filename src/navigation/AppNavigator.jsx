@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from "react";
 import { t } from "@/constants/strings";
 import { forgetUnfinishedEdit, useLaunchStore } from "@/hooks/store/useLaunchStore";
 import { usePalette } from "@/hooks/theme/usePalette";
+import { coverableLayout, COVERING_OPTIONS } from "@/navigation/covering";
 import { HomeTabs } from "@/navigation/HomeTabs";
 import { onDemand } from "@/navigation/onDemand";
 import CategoriesScreen from "@/screens/CategoriesScreen";
@@ -17,7 +18,7 @@ const Backup = onDemand(() => import("@/screens/BackupScreen"));
 const CategoryEditor = onDemand(() => import("@/screens/CategoryEditorScreen"));
 
 const PRELOAD_AFTER = 1500;
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = { headerShown: false, ...COVERING_OPTIONS };
 const DOCUMENT_TITLE = { formatter: () => t("appName") };
 
 // An edit that was cut short reopens with the screens beneath it that it had.
@@ -48,7 +49,7 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme} initialState={initialState} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={coverableLayout}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Detail" getComponent={() => DetailScreen} />
         <Stack.Screen name="Editor" component={Editor} />

@@ -4,6 +4,7 @@ import { Glyph } from "@/components/common/Glyph";
 import { FONT, SIZE } from "@/constants/sizes";
 import { t } from "@/constants/strings";
 import { usePalette } from "@/hooks/theme/usePalette";
+import { coverableLayout } from "@/navigation/covering";
 import ItemsScreen from "@/screens/ItemsScreen";
 import NearbyScreen from "@/screens/NearbyScreen";
 import SettingsScreen from "@/screens/SettingsScreen";
@@ -32,7 +33,7 @@ export function HomeTabs() {
     tabBarStyle: { height: SIZE.header + bottom },
   });
   return (
-    <Tabs.Navigator screenOptions={optionsOf}>
+    <Tabs.Navigator screenOptions={optionsOf} screenLayout={coverableLayout}>
       <Tabs.Screen name="Items" component={ItemsScreen} />
       <Tabs.Screen name="Nearby" getComponent={() => NearbyScreen} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -10,7 +10,7 @@ export function ItemPhoto({ name, alt = "", fit = "cover", style, fallback = nul
   return (
     <Image
       source={{ uri }}
-      alt={alt}
+      accessibilityLabel={alt}
       accessible={alt !== ""}
       contentFit={fit}
       recyclingKey={name}
