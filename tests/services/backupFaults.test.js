@@ -14,12 +14,10 @@ function backupWithPhotos(seed, sortKey) {
   backup.settings.sortKey = sortKey;
   backup.createdAt = `202${seed}-01-01T00:00:00.000Z`;
   backup.categories = [{ id: `own${seed}`, name: "Own", isBuiltIn: false, templateFields: [] }];
-  backup.photos = backup.items
-    .slice(1)
-    .map(({ id }, at) => ({
-      itemId: id,
-      base64: jpegShapedBytes(500, seed * 9 + at).toString("base64"),
-    }));
+  backup.photos = backup.items.slice(1).map(({ id }, at) => ({
+    itemId: id,
+    base64: jpegShapedBytes(500, seed * 9 + at).toString("base64"),
+  }));
   return bytesOf(backup);
 }
 
