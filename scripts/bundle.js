@@ -11,6 +11,7 @@ function bundleForNode(entry, alias = {}) {
     absWorkingDir: root,
     entryPoints: [entry],
     bundle: true,
+    minify: true,
     platform: "node",
     external: ["sql.js"],
     alias,
