@@ -1,9 +1,12 @@
-const { compare } = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
+// Made on first use: a launch sorted by date needs none.
+let collate = null;
+const collator = () =>
+  (collate ??= new Intl.Collator(undefined, { numeric: true, sensitivity: "base" }).compare);
 
 const ascending = (a, b) => (a < b ? -1 : Number(a > b));
 
 export const byId = (a, b) => ascending(a.id, b.id);
-export const byName = (a, b) => compare(a.name, b.name) || byId(a, b);
+export const byName = (a, b) => collator()(a.name, b.name) || byId(a, b);
 
 /** The comparison for a sort key. Dates are ISO text in UTC, which sorts as it reads. */
 export function comparisonFor(sortKey, categories) {

@@ -1,6 +1,8 @@
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
+import fontTable from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
+import { GLYPHS } from "@/constants/glyphs";
 import en from "@/constants/locales/en.json";
 
 const ROOT = path.join(__dirname, "../..");
@@ -54,10 +56,23 @@ test("the entry file imports the random-values polyfill first", () => {
   expect(/^import .*$/m.exec(read("index.js"))[0]).toBe('import "react-native-get-random-values";');
 });
 
+const sources = fs
+  .readdirSync(path.join(ROOT, "src"), { recursive: true })
+  .filter((file) => /\.jsx?$/.test(file));
+
+test("every icon that the code names is in the glyph table, as the font has it", () => {
+  const words = sources.flatMap((file) => [
+    ...read(`src/${file}`).matchAll(/(?:icon[=:] ?"([a-z]+)|"([a-z]+-[a-z-]+))"/g),
+  ]);
+  const named = words.map(([, plain, dashed]) => plain ?? dashed).filter((word) => fontTable[word]);
+  const expected = [...named, ...Object.keys(GLYPHS)].map((name) => [
+    name,
+    String.fromCodePoint(fontTable[name]),
+  ]);
+  expect(GLYPHS).toEqual(Object.fromEntries(expected));
+});
+
 test("every string that the code names is in the locale file", () => {
-  const sources = fs
-    .readdirSync(path.join(ROOT, "src"), { recursive: true })
-    .filter((file) => /\.jsx?$/.test(file));
   const PREFIXES = { t: "", AppFailure: "errors.", invalidBackup: "causes.", refuse: "problems." };
   const keys = sources.flatMap((file) =>
     [...read(`src/${file}`).matchAll(/\b(t|AppFailure|invalidBackup|refuse)\("([\w.]+)"/g)].map(

@@ -39,6 +39,7 @@ export function EntryList({ rows, noteOf, ...props }) {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={SIZE.listRow * 2}
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -15,8 +15,8 @@ const REMINDER = <BackupReminder />;
 
 export function ItemResults() {
   const list = useItemList();
-  const listRef = useListScroll(list);
-  const { rows, count, query, sortKey } = list;
+  const listProps = useListScroll(list);
+  const { count, query, sortKey } = list;
   return (
     <>
       <View style={styles.status}>
@@ -28,7 +28,7 @@ export function ItemResults() {
         </AppText>
       </View>
       {count > 0 ? (
-        <EntryList ref={listRef} rows={rows} ListHeaderComponent={query ? null : REMINDER} />
+        <EntryList {...listProps} ListHeaderComponent={query ? null : REMINDER} />
       ) : (
         <BlankState
           icon="magnify-close"

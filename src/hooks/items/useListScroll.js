@@ -1,23 +1,43 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
-import { forgetNewItem, useItemStore } from "@/hooks/store/useItemStore";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useItemStore } from "@/hooks/store/useItemStore";
 
-/** The list's ref. A new search or sort starts at the top, and a new item is brought into view. */
+// FlashList lays out every row it is given, so it gets these few until the user scrolls on.
+const FIRST_ROWS = 60;
+
+/** The list's props. A new search or sort starts at the top, and a new item is brought into view. */
 export function useListScroll({ rows, query, sortKey }) {
-  const listRef = useRef(null);
+  const ref = useRef(null);
+  const view = `${sortKey} ${query}`;
+  const [scrolledView, setScrolledView] = useState(null);
   const newItemId = useItemStore((state) => state.newItemId);
-  const isFocused = useIsFocused();
+  const revealedId = useRef(null);
 
+  const newIndex = useMemo(
+    () => (newItemId ? rows.findIndex(({ id }) => id === newItemId) : -1),
+    [rows, newItemId],
+  );
+  const isWhole = scrolledView === view || newIndex >= FIRST_ROWS;
+  const givenRows = useMemo(() => (isWhole ? rows : rows.slice(0, FIRST_ROWS)), [rows, isWhole]);
+
+  const shownView = useRef(view);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, sortKey]);
+    if (shownView.current !== view) ref.current?.scrollToOffset({ offset: 0, animated: false });
+    shownView.current = view;
+  }, [view]);
 
-  useEffect(() => {
-    if (!newItemId || !isFocused) return;
-    const index = rows.findIndex(({ id }) => id === newItemId);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    forgetNewItem();
-  }, [newItemId, isFocused, rows]);
+  useFocusEffect(
+    useCallback(() => {
+      if (newIndex < 0 || revealedId.current === newItemId) return;
+      revealedId.current = newItemId;
+      ref.current?.scrollToIndex({ index: newIndex, viewPosition: 0.5, animated: false });
+    }, [newItemId, newIndex]),
+  );
 
-  return listRef;
+  return {
+    ref,
+    rows: givenRows,
+    onEndReached: () => setScrolledView(view),
+    onEndReachedThreshold: 2,
+  };
 }

@@ -15,6 +15,7 @@ export const useItemStore = create(() => ({
   sortKey: useSettingsStore.getState().sortKey,
   ...NO_SEARCH,
   openItem: null,
+  // The item just added, until the search or the order changes.
   newItemId: null,
 }));
 
@@ -22,7 +23,11 @@ const { getState, setState } = useItemStore;
 
 function setInOrder(changes) {
   const { entries, categories, sortKey } = { ...getState(), ...changes };
-  setState({ ...changes, entries: [...entries].sort(comparisonFor(sortKey, categories)) });
+  setState({
+    ...changes,
+    newItemId: null,
+    entries: [...entries].sort(comparisonFor(sortKey, categories)),
+  });
 }
 
 useSettingsStore.subscribe(({ sortKey }) => {
@@ -72,9 +77,9 @@ export function showCategories(custom) {
 }
 
 export const showOpenItem = (openItem) => setState({ openItem });
-export const forgetNewItem = () => setState({ newItemId: null });
+
 export const typeQuery = (typedQuery) => setState({ typedQuery });
-export const applyTypedQuery = () => setState({ query: getState().typedQuery });
+export const applyTypedQuery = () => setState({ query: getState().typedQuery, newItemId: null });
 export const clearSearch = () => setState(NO_SEARCH);
 
 export const useItemCount = () => useItemStore((state) => state.entries.length);
