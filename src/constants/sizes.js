@@ -17,6 +17,8 @@ export const RADIUS = { card: 6, field: 7, button: 10, dialog: 16, add: 19, shee
 export const SIZE = {
   touch: 44,
   column: 520,
+  dialog: 400,
+  tabBar: 56,
   header: scaled(52),
   search: scaled(48),
   field: scaled(46),

@@ -30,7 +30,7 @@ export function HomeTabs() {
     tabBarLabelStyle: { fontSize: FONT.tiny },
     // As in the system's own tab bars, whose height is fixed.
     tabBarAllowFontScaling: false,
-    tabBarStyle: { height: SIZE.header + bottom },
+    tabBarStyle: { height: SIZE.tabBar + bottom },
   });
   return (
     <Tabs.Navigator screenOptions={optionsOf} screenLayout={coverableLayout}>

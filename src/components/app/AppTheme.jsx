@@ -4,7 +4,7 @@ import { useEffect, useMemo } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { PALETTES } from "@/constants/colors";
-import { SIZE } from "@/constants/sizes";
+
 import { PaletteContext } from "@/hooks/theme/usePalette";
 
 // Laid over Paper's default theme. Importing one of its themes by name would bundle all of Paper.
@@ -23,7 +23,7 @@ function paperThemeOf(palette) {
   return { dark: palette.isDark, colors };
 }
 
-/** Follows the system's light or dark mode, and keeps the app a phone's width in a wide window. */
+/** Follows the system's light or dark mode. */
 export function AppTheme({ children }) {
   const palette = PALETTES[useColorScheme()] ?? PALETTES.light;
   const paperTheme = useTheme(useMemo(() => paperThemeOf(palette), [palette]));
@@ -34,15 +34,12 @@ export function AppTheme({ children }) {
     <PaletteContext value={palette}>
       <ThemeProvider theme={paperTheme}>
         <StatusBar style="auto" />
-        <View style={[styles.window, { backgroundColor: palette.background }]}>
-          <View style={styles.column}>{children}</View>
-        </View>
+        <View style={[styles.window, { backgroundColor: palette.background }]}>{children}</View>
       </ThemeProvider>
     </PaletteContext>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: "center" },
-  column: { flex: 1, width: "100%", maxWidth: SIZE.column, overflow: "hidden" },
+  window: { flex: 1, overflow: "hidden" },
 });

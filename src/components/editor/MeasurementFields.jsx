@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { ReadingChoices } from "@/components/editor/ReadingChoices";
 import { RowControls } from "@/components/editor/RowControls";
@@ -12,10 +12,15 @@ import * as actions from "@/hooks/editor/rowActions";
 import { usePalette } from "@/hooks/theme/usePalette";
 import { rowFieldKey } from "@/rules/editor/formCheck";
 
+// With less, the controls go beneath the fields, so that a value is not cut short.
+const ROOM_FOR_CONTROLS = 340;
+
 /** One measurement: its label, value and unit. */
 export const MeasurementFields = memo(function MeasurementFields({ id }) {
   const editor = useEditor();
   const { background, divider } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ROOM_FOR_CONTROLS;
   const labelKey = rowFieldKey(id, "label");
   const valueKey = rowFieldKey(id, "value");
   const { row, index, isLast, labelProblem, valueProblem } = useEditorState(
@@ -36,9 +41,13 @@ export const MeasurementFields = memo(function MeasurementFields({ id }) {
   return (
     <View
       testID="editor-row"
-      style={[styles.row, { backgroundColor: background, borderColor: divider }]}
+      style={[
+        styles.row,
+        !isNarrow && styles.beside,
+        { backgroundColor: background, borderColor: divider },
+      ]}
     >
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isNarrow && styles.filling]}>
         <TextField
           fieldKey={labelKey}
           label={t("editor.label")}
@@ -72,17 +81,18 @@ export const MeasurementFields = memo(function MeasurementFields({ id }) {
           {valueProblem === "twoReadings" ? <ReadingChoices row={row} /> : null}
         </TextField>
       </View>
-      <RowControls id={id} index={index} isLast={isLast} />
+      <RowControls id={id} index={index} isLast={isLast} isBeneath={isNarrow} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: "row",
     gap: SPACE.tiny,
     paddingVertical: SPACE.gap,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  fields: { flex: 1, gap: SPACE.gap },
+  beside: { flexDirection: "row" },
+  fields: { gap: SPACE.gap },
+  filling: { flex: 1 },
 });

@@ -9,11 +9,11 @@ import { useEditor } from "@/hooks/editor/editorSession";
 import { moveRow, removeRow } from "@/hooks/editor/rowActions";
 
 /** Remove, drag, and the two buttons that do the same as dragging. */
-export const RowControls = memo(function RowControls({ id, index, isLast }) {
+export const RowControls = memo(function RowControls({ id, index, isLast, isBeneath }) {
   const editor = useEditor();
   const place = { number: index + 1 };
   return (
-    <View style={styles.controls}>
+    <View style={isBeneath ? styles.line : styles.block}>
       <GlyphButton
         name={t("editor.moveUp", place)}
         icon="chevron-up"
@@ -41,7 +41,8 @@ export const RowControls = memo(function RowControls({ id, index, isLast }) {
 });
 
 const styles = StyleSheet.create({
-  controls: {
+  line: { flexDirection: "row", justifyContent: "space-between" },
+  block: {
     width: SIZE.touch * 2,
     height: SIZE.field * 2 + SPACE.gap,
     flexDirection: "row",

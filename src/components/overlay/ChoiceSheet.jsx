@@ -103,7 +103,13 @@ export function ChoiceSheet({ title, choices, selected, close }) {
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: "flex-end", marginBottom: 0 },
-  surface: { maxHeight: "88%", shadowOpacity: 0 },
+  surface: {
+    width: "100%",
+    maxWidth: SIZE.column,
+    maxHeight: "88%",
+    alignSelf: "center",
+    shadowOpacity: 0,
+  },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   head: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.gap, gap: SPACE.gap },
   handle: { alignSelf: "center", width: 38, height: 4, borderRadius: 2 },

@@ -3,7 +3,7 @@ import { Dialog } from "react-native-paper";
 import { AppText } from "@/components/common/AppText";
 import { GlyphBadge } from "@/components/common/GlyphBadge";
 import { TextButton } from "@/components/common/TextButton";
-import { RADIUS, SPACE } from "@/constants/sizes";
+import { RADIUS, SIZE, SPACE } from "@/constants/sizes";
 import { t } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/access/useAnnouncement";
 import { usePalette } from "@/hooks/theme/usePalette";
@@ -35,31 +35,45 @@ export function QuestionDialog({
               {line}
             </AppText>
           ))}
-          <View style={styles.buttons}>
-            <TextButton
-              label={no}
-              look="neutral"
-              onPress={() => close(false)}
-              style={styles.button}
-            />
-            <TextButton
-              label={yes}
-              look={isDanger ? "danger" : "primary"}
-              onPress={() => close(true)}
-              style={styles.button}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <TextButton
+            label={no}
+            look="neutral"
+            onPress={() => close(false)}
+            style={styles.button}
+          />
+          <TextButton
+            label={yes}
+            look={isDanger ? "danger" : "primary"}
+            onPress={() => close(true)}
+            style={styles.button}
+          />
+        </View>
       </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADIUS.dialog, maxHeight: "90%", marginVertical: 0 },
+  dialog: {
+    borderRadius: RADIUS.dialog,
+    maxHeight: "90%",
+    marginHorizontal: 0,
+    marginVertical: 0,
+    width: "88%",
+    maxWidth: SIZE.dialog,
+    alignSelf: "center",
+  },
   frame: { flexShrink: 1, marginTop: 0 },
   content: { padding: SPACE.page, paddingTop: SPACE.large, gap: SPACE.gap },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.gap, marginTop: SPACE.small },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.gap,
+    padding: SPACE.page,
+    paddingTop: SPACE.tiny,
+  },
   // Equal side by side, and one above the other when a label needs more than its half.
   button: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
 });

@@ -25,7 +25,7 @@ export function ResultBar({ text }) {
 const styles = StyleSheet.create({
   // Above the tab bar and clear of the add button. Taps pass through to whatever it covers.
   wrapper: {
-    bottom: SIZE.header + SPACE.small,
+    bottom: SIZE.tabBar + SPACE.small,
     width: "auto",
     left: 0,
     right: SIZE.add + SPACE.page,

@@ -4,6 +4,8 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 import { SPACE } from "@/constants/sizes";
 import { describeProblem } from "@/rules/errors";
 
+const ROW_SLIDE_TIME = 350;
+
 export const FormContext = createContext(null);
 
 export const useFormController = () => useContext(FormContext);
@@ -56,13 +58,18 @@ export function createFormController() {
     noteBlur(key) {
       if (focusedKey === key) focusedKey = null;
     },
-    revealFocused: () => reveal(focusedKey),
+    // Twice, because rows slide to their new places when one of them grows.
+    revealFocused() {
+      reveal(focusedKey);
+      setTimeout(() => reveal(focusedKey), ROW_SLIDE_TIME);
+    },
     /** Closes the keyboard, shows and announces the first problem, and gives whether there is one. */
     showFirstProblem(problems) {
       const [first] = Object.keys(problems);
       Keyboard.dismiss();
       if (!first) return false;
       reveal(first);
+      setTimeout(() => focusedKey ?? reveal(first), ROW_SLIDE_TIME);
       AccessibilityInfo.announceForAccessibility(describeProblem(problems[first]));
       return true;
     },
