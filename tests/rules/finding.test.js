@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { indexCategories } from "@/rules/categories";
 import { byName } from "@/rules/order";
 import { findEntries, foldText } from "@/rules/search";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { INITIAL_SETTINGS, SORT_KEYS } from "@/constants/settings";
 import { plainList } from "../support/plainList";
 import { startProcess, switchOnNewPhone } from "../support/process";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { UNITS } from "@/constants/units";
 import { readRadius } from "@/rules/editor/readDraft";
 import { showNumber } from "@/rules/numbers";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { REMINDER_DAYS, SORT_KEYS, UNIT_SYSTEMS } from "@/constants/settings";
 import { UNITS } from "@/constants/units";
 import { applySchema, FIELDS } from "@/rules/schemas";
