@@ -3,9 +3,10 @@ import "react-native-get-random-values";
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
 import { startCrashReports } from "@/device/crashReports";
-import { launchApp } from "@/hooks/store/useLaunchStore";
+import { launchOnce } from "@/hooks/store/useLaunchStore";
 
-launchApp();
+// Before the first render, so that the database opens meanwhile.
+launchOnce();
 registerRootComponent(App);
 // Last: it loads its code through Expo, which has to be running.
 startCrashReports();

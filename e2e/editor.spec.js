@@ -122,3 +122,13 @@ test.describe("with a decimal comma", () => {
     );
   });
 });
+
+test("a fraction key types at the caret", async ({ user, page }) => {
+  await user.startItem("Door", "Storage");
+  await user.choose("Unit 1", "in");
+  await user.field("Value 1").pressSequentially("510");
+  await page.keyboard.press("Home");
+  await page.keyboard.press("ArrowRight");
+  await user.tap("′");
+  await expect(user.field("Value 1")).toHaveValue("5′10");
+});

@@ -3,7 +3,7 @@ const { extremeBackup } = require("./support/user");
 
 // Text that runs past either side of the window, and values too long for their fields.
 const overflowing = (page) =>
-  page.locator("[dir=auto], input[aria-label^=Value]").evaluateAll((nodes) =>
+  page.locator("[dir=auto]:not(input), input[aria-label^=Value]").evaluateAll((nodes) =>
     nodes
       .filter((node) => node.checkVisibility({ visibilityProperty: true, opacityProperty: true }))
       .filter((node) => {

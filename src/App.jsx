@@ -7,7 +7,7 @@ import { CrashBoundary } from "@/components/app/CrashBoundary";
 import { Recovery } from "@/components/app/Recovery";
 import { loadGlyphFont } from "@/components/common/Glyph";
 import { FeedbackHost } from "@/components/overlay/FeedbackHost";
-import { launchApp, useLaunchStore } from "@/hooks/store/useLaunchStore";
+import { endLaunch, launchApp, launchOnce, useLaunchStore } from "@/hooks/store/useLaunchStore";
 import { AppNavigator } from "@/navigation/AppNavigator";
 
 SplashScreen.preventAutoHideAsync();
@@ -34,6 +34,10 @@ function AppContent() {
 }
 
 export function App() {
+  useEffect(() => {
+    launchOnce();
+    return endLaunch;
+  }, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppTheme>

@@ -1,7 +1,7 @@
 import { FOLDERS } from "@/constants/files";
 import { listFiles, removeFile } from "@/device/files";
 
-let sweep = Promise.resolve();
+let sweep = null;
 
 /** A file that will not go is only wasted space, and the next launch tries again. */
 export async function removeFiles(folder, names) {
@@ -16,9 +16,12 @@ export async function emptyFolder(folder, keep = new Set()) {
   );
 }
 
-/** For launch only, with the photos that a complete read of the database named. */
+/**
+ * For launch only, with the photos that a complete read of the database named. Once a process:
+ * after that, files that no row names may belong to an undo or to a restore under way.
+ */
 export function sweepFiles(photosInUse) {
-  sweep = Promise.all(
+  sweep ??= Promise.all(
     Object.values(FOLDERS).map((folder) =>
       emptyFolder(folder, folder === FOLDERS.photos ? photosInUse : undefined),
     ),

@@ -204,3 +204,26 @@ test.each([
     "12.75",
   ]);
 });
+
+test("fraction keys type at the caret and over a selection, and sizes have their own", async () => {
+  const app = await launch();
+  await app.startItem("Boots", "Shoes", ["510", "427"]);
+  await app.choose("Unit 1", "in");
+  for (const [field, selection, key] of [
+    ["Value 1", { start: 1, end: 1 }, "′"],
+    ["Value 2", { start: 2, end: 3 }, "⅔"],
+  ]) {
+    await app.send(field, "focus");
+    await app.send(field, "selectionChange", { nativeEvent: { selection } });
+    await app.tap(key);
+    await app.send(field, "blur");
+  }
+  expect(app.editorRows()).toEqual(["Length|70|in", "Size|42.67|EU"]);
+});
+
+test("what was typed a moment before Android recreates the screens comes back", async () => {
+  const app = await launch();
+  await app.startItem("Just typed");
+  await app.remount();
+  expect(app.valueOf("Name")).toBe("Just typed");
+});

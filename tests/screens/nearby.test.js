@@ -77,3 +77,26 @@ test("a place is shown, left out of shared text, changed and removed", async () 
   for (const name of ["Edit", "Remove place", "Save"]) await app.tap(name);
   expect(storedData().places).toEqual([]);
 });
+
+describe("a Save that waits for a position", () => {
+  async function saveWhileLocating(fix) {
+    const app = await launch();
+    phone.location.fix = new Promise((resolve) => setTimeout(() => resolve(fix), 5000));
+    await app.open("Road bike 🚲");
+    for (const name of ["Edit", "Attach current location", "Save"]) await app.tap(name);
+    return app;
+  }
+
+  test("is called off when there is none, and says why", async () => {
+    const app = await saveWhileLocating(null);
+    await app.wait(5100);
+    expect([app.shows("Can't get location. Try again."), app.has("Name")]).toEqual([true, true]);
+  });
+
+  test("does nothing once the editor was left", async () => {
+    const app = await saveWhileLocating({ ...SHOP, accuracy: 5 });
+    for (const name of ["Back", "Discard", "Back"]) await app.tap(name);
+    await app.wait(5100);
+    expect([app.names().length, storedData().places.length]).toEqual([3, 1]);
+  });
+});

@@ -56,6 +56,23 @@ test("a picture taken while the system ended the app arrives in the reopened dra
   expect([storedData().items[0].name, savedPhoto()]).toEqual(["Nook", FIRST]);
 });
 
+test.each([
+  ["ends the app", () => launch()],
+  ["recreates the screens", (app) => app.remount().then(() => app)],
+])(
+  "when Android %s behind the camera, an otherwise unchanged item gets its picture",
+  async (_, interrupt) => {
+    let app = await saveWithPhoto();
+    phone.camera.whileOpen = () => new Promise(() => {});
+    await app.choose("Edit", "Take photo");
+    await app.becomes("background");
+    phone.camera.pending = SECOND;
+    app = await interrupt(app);
+    await app.tap("Save");
+    expect(savedPhoto()).toEqual(SECOND);
+  },
+);
+
 test("Save waits for a photo that is on its way", async () => {
   const app = await launch();
   phone.camera.picture = FIRST;

@@ -171,3 +171,12 @@ test("while settings are pending, a change of settings is kept with them", async
   phone.fault = null;
   await expectAfterRelaunch({ ...newState, settings: { ...newState.settings, reminderDays: 14 } });
 });
+
+test("opening the data again in the same process spares the photos that an undo needs", async () => {
+  const app = await phoneHolding(OLD);
+  await app.restoreFrom(NEW);
+  await app.openAppData();
+  await app.afterSweep();
+  await app.undoRestore();
+  expect(await stateOf(app)).toEqual(oldState);
+});

@@ -82,7 +82,10 @@ export async function launch(prepare) {
   };
   const { localStore } = require("@/device/billing");
   prepare?.(localStore);
-  const screen = render(require("react").createElement(runEntryFile()));
+  const Root = runEntryFile();
+  const { createElement } = require("react");
+  const mounted = (child) => createElement(native.View, null, child);
+  const screen = render(mounted(createElement(Root)));
 
   async function wait(milliseconds) {
     await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -158,6 +161,12 @@ export async function launch(prepare) {
       await app.startItem(...item);
       await app.tap("Save");
       await app.tap("Back");
+    },
+    /** As when Android recreates the activity and keeps the process. */
+    async remount() {
+      screen.rerender(mounted(null));
+      screen.rerender(mounted(createElement(Root)));
+      await settle();
     },
     async becomes(state) {
       act(() => [...listeners].forEach((listener) => listener(state)));

@@ -3,41 +3,45 @@ import { AppText } from "@/components/common/AppText";
 import { Tappable } from "@/components/common/Tappable";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { t } from "@/constants/strings";
-import { IMPERIAL_UNITS } from "@/constants/units";
+import { IMPERIAL_UNITS, SIZE_UNITS } from "@/constants/units";
 import { useEditor, useEditorState } from "@/hooks/editor/editorSession";
 import { pressValueKey } from "@/hooks/editor/rowActions";
 import { usePalette } from "@/hooks/theme/usePalette";
 
-const KEYS = [
-  ...[..."⅛¼⅜½⅝¾⅞/′"].map((character) => ({ character, face: character })),
-  { character: " ", face: t("keys.space") },
-];
+const TAPE_KEYS = [..."⅛¼⅜½⅝¾⅞/′ "];
+const SIZE_KEYS = [..."⅓½⅔"];
 
-const isOnTape = ({ draft, focusedRowId }) =>
-  IMPERIAL_UNITS.includes(draft.rows.find((row) => row.id === focusedRowId)?.unit);
+function keysFor({ draft, focusedRowId }) {
+  const unit = draft.rows.find((row) => row.id === focusedRowId)?.unit;
+  if (IMPERIAL_UNITS.includes(unit)) return TAPE_KEYS;
+  return SIZE_UNITS.includes(unit) ? SIZE_KEYS : null;
+}
+
+const faceOf = (character) => (character === " " ? t("keys.space") : character);
 
 // In a browser, a press would otherwise take the focus from the field.
 const keepFocus = (event) => event.preventDefault();
 
-/** What a number pad lacks, docked above it while a value in inches or feet has the focus. */
+/** What a number pad lacks, docked above it while a value in inches, feet or a size has the focus. */
 export function FractionKeys() {
   const editor = useEditor();
   const { bar, control, divider } = usePalette();
-  if (!useEditorState(isOnTape)) return null;
+  const keys = useEditorState(keysFor);
+  if (!keys) return null;
   return (
     <View
       onMouseDown={keepFocus}
       style={[styles.keys, { backgroundColor: bar, borderColor: divider }]}
     >
-      {KEYS.map(({ character, face }) => (
+      {keys.map((character) => (
         <Tappable
           key={character}
-          name={face}
+          name={faceOf(character)}
           onPress={() => pressValueKey(editor, character)}
           style={[styles.key, { backgroundColor: control }]}
         >
-          <AppText kind={face === character ? "heading" : "small"} maxFontSizeMultiplier={1.3}>
-            {face}
+          <AppText kind={character === " " ? "small" : "heading"} maxFontSizeMultiplier={1.3}>
+            {faceOf(character)}
           </AppText>
         </Tappable>
       ))}

@@ -67,6 +67,9 @@ export const MeasurementFields = memo(function MeasurementFields({ id }) {
           autoCorrect={false}
           enterKeyHint={isLast ? "done" : "next"}
           onChangeText={(text) => actions.typeValue(editor, id, text)}
+          onSelectionChange={({ nativeEvent }) =>
+            actions.noteSelection(editor, id, nativeEvent.selection)
+          }
           onFocus={() => actions.enterValue(editor, id)}
           onBlur={() => actions.leaveValue(editor, id)}
           onSubmitEditing={() => actions.focusNextValue(editor, id)}

@@ -8,6 +8,7 @@ import { Tappable } from "@/components/common/Tappable";
 import { RADIUS, SIZE, SPACE } from "@/constants/sizes";
 import { t } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { useOverlayHeight } from "@/hooks/theme/useOverlayHeight";
 import { usePalette } from "@/hooks/theme/usePalette";
 
 const DISMISS_DISTANCE = 70;
@@ -58,6 +59,7 @@ function Choice({ label, hint, icon, isSelected, onPress }) {
 export function ChoiceSheet({ title, choices, selected, close }) {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const maxHeight = useOverlayHeight();
   const dismiss = () => close(undefined);
   const [{ drop, settle, panHandlers }] = useState(() => createMotion(dismiss));
   useEffect(settle, [settle]);
@@ -74,7 +76,10 @@ export function ChoiceSheet({ title, choices, selected, close }) {
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.sheet, { backgroundColor: palette.card, transform: [{ translateY: drop }] }]}
+        style={[
+          styles.sheet,
+          { maxHeight, backgroundColor: palette.card, transform: [{ translateY: drop }] },
+        ]}
       >
         <View style={styles.head} {...panHandlers}>
           <View style={[styles.handle, { backgroundColor: palette.divider }]} />
@@ -104,13 +109,15 @@ export function ChoiceSheet({ title, choices, selected, close }) {
 const styles = StyleSheet.create({
   wrapper: { justifyContent: "flex-end", marginBottom: 0 },
   surface: {
-    width: "100%",
-    maxWidth: SIZE.column,
-    maxHeight: "88%",
-    alignSelf: "center",
     shadowOpacity: 0,
   },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  sheet: {
+    width: "100%",
+    maxWidth: SIZE.column,
+    alignSelf: "center",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   head: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.gap, gap: SPACE.gap },
   handle: { alignSelf: "center", width: 38, height: 4, borderRadius: 2 },
   choice: {

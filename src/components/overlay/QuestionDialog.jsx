@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog } from "react-native-paper";
 import { AppText } from "@/components/common/AppText";
 import { GlyphBadge } from "@/components/common/GlyphBadge";
@@ -6,6 +6,7 @@ import { TextButton } from "@/components/common/TextButton";
 import { RADIUS, SIZE, SPACE } from "@/constants/sizes";
 import { t } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/access/useAnnouncement";
+import { useOverlayHeight } from "@/hooks/theme/useOverlayHeight";
 import { usePalette } from "@/hooks/theme/usePalette";
 
 export function QuestionDialog({
@@ -17,14 +18,16 @@ export function QuestionDialog({
   isDanger,
   close,
 }) {
+  const width = Math.min(useWindowDimensions().width - SPACE.large * 2, SIZE.dialog);
+  const maxHeight = useOverlayHeight();
   useAnnouncement(title);
   return (
     <Dialog
       visible
       onDismiss={() => close(false)}
-      style={[styles.dialog, { backgroundColor: usePalette().card }]}
+      style={[styles.dialog, { width, backgroundColor: usePalette().card }]}
     >
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.frame}>
+      <View role="alertdialog" aria-modal aria-label={title} style={[styles.frame, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <GlyphBadge icon={icon} tone={isDanger ? "error" : "primary"} />
           <AppText role="heading" aria-level={2} kind="title" isCentred>
@@ -58,14 +61,13 @@ export function QuestionDialog({
 const styles = StyleSheet.create({
   dialog: {
     borderRadius: RADIUS.dialog,
-    maxHeight: "90%",
+
     marginHorizontal: 0,
     marginVertical: 0,
-    width: "88%",
-    maxWidth: SIZE.dialog,
+
     alignSelf: "center",
   },
-  frame: { flexShrink: 1, marginTop: 0 },
+  frame: { marginTop: 0 },
   content: { padding: SPACE.page, paddingTop: SPACE.large, gap: SPACE.gap },
   buttons: {
     flexDirection: "row",

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { SIZE, SPACE } from "@/constants/sizes";
 import { useAnnouncement } from "@/hooks/access/useAnnouncement";
@@ -10,15 +10,17 @@ export function ResultBar({ text }) {
   // Elsewhere the snackbar is a live region.
   useAnnouncement(Platform.OS === "ios" && text);
   return (
-    <Snackbar
-      visible
-      duration={SHOWN_FOR}
-      onDismiss={hideResult}
-      pointerEvents="none"
-      wrapperStyle={styles.wrapper}
-    >
-      {text}
-    </Snackbar>
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <Snackbar
+        visible
+        duration={SHOWN_FOR}
+        onDismiss={hideResult}
+        pointerEvents="none"
+        wrapperStyle={styles.wrapper}
+      >
+        {text}
+      </Snackbar>
+    </View>
   );
 }
 

@@ -10,6 +10,8 @@ import { sameData } from "@/rules/sameData";
 import { forgetDraft, keepDraft } from "@/services/drafts";
 import { removePhotos } from "@/services/photos";
 
+export const isAwaitingAddition = (state) => state.isAddingPhoto || state.isLocating;
+
 /** For a new item or else the open one. `draft` is given when an unfinished edit is reopened. */
 export function createEditor({ isNew, draft }) {
   const saved = isNew
@@ -28,7 +30,9 @@ export function createEditor({ isNew, draft }) {
   const addedPhotos = new Set(
     draft && draft.photoPath !== saved.photoPath ? [draft.photoPath] : [],
   );
-  const hasChanges = (state) => !sameData(state.draft, saved);
+  // Waiting for a picture counts: if Android ends the app meanwhile, it needs its editor back.
+  const isUnfinished = (state) =>
+    state.isAddingPhoto || state.phase === "saving" || !sameData(state.draft, saved);
 
   return {
     ...store,
@@ -36,7 +40,10 @@ export function createEditor({ isNew, draft }) {
     isReopened: Boolean(draft),
     form: createFormController(),
     addedPhotos,
-    hasChanges,
+    isUnfinished,
+    // By row id, the `{ start, end }` selected in its value. Without one, the caret is at the end.
+    selections: new Map(),
+
     /** Changes the draft, and clears the problem shown on the field that changed. */
     edit(changes, fieldKey) {
       store.setState(({ draft: current, problems: { [fieldKey]: _, ...problems } }) => ({
@@ -47,8 +54,13 @@ export function createEditor({ isNew, draft }) {
     /** The stored draft is a safety net: if it cannot be written, Save still reports for itself. */
     async storeDraft() {
       const state = store.getState();
-      if (state.phase !== "editing") return;
-      await (hasChanges(state) ? keepDraft(state.draft) : forgetDraft()).catch(() => {});
+      if (state.phase === "closed" || (state.phase === "saving" && !isAwaitingAddition(state)))
+        return;
+      await (isUnfinished(state) ? keepDraft(state.draft) : forgetDraft()).catch(() => {});
+    },
+    /** A Save that waits for a photo or a position must not go ahead without it. */
+    callOffSave() {
+      if (store.getState().phase === "saving") store.setState({ phase: "editing" });
     },
     async close(savedPhoto) {
       store.setState({ phase: "closed" });

@@ -1,5 +1,5 @@
 import { explainDeviceFailure } from "@/hooks/settings/permissionHelp";
-import { keepDraft } from "@/services/drafts";
+
 import { addPhotoFrom, removePhotos } from "@/services/photos";
 
 /** `source` is "camera", "library" or "interrupted". */
@@ -7,8 +7,7 @@ export async function addPhoto(editor, source) {
   if (editor.getState().isAddingPhoto) return;
   editor.setState({ isAddingPhoto: true });
   try {
-    // Even an unchanged draft: if Android ends the app now, the picture needs its editor back.
-    await keepDraft(editor.getState().draft).catch(() => {});
+    await editor.storeDraft();
     const photoPath = await addPhotoFrom(source);
     if (editor.getState().phase === "closed") return await removePhotos([photoPath]);
     if (photoPath) {
@@ -16,6 +15,7 @@ export async function addPhoto(editor, source) {
       editor.edit({ photoPath });
     }
   } catch (error) {
+    editor.callOffSave();
     explainDeviceFailure(error, "photoFailed");
   } finally {
     editor.setState({ isAddingPhoto: false });

@@ -28,6 +28,7 @@ export async function attachPlace(editor) {
     if (isVague && !(await askDespiteVagueness())) return;
     editor.edit({ place: { ...before, latitude, longitude } });
   } catch (error) {
+    editor.callOffSave();
     if (isOpen()) explainDeviceFailure(error, "locationUnavailable");
   } finally {
     editor.setState({ isLocating: false });

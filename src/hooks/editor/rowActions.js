@@ -43,13 +43,23 @@ export function setRowUnit(editor, id, unit) {
 export const enterValue = (editor, id) => editor.setState({ focusedRowId: id });
 
 export function leaveValue(editor, id) {
+  editor.selections.delete(id);
   if (editor.getState().focusedRowId === id) editor.setState({ focusedRowId: null });
   settleValue(editor, id);
 }
 
+export function noteSelection(editor, id, selection) {
+  editor.selections.set(id, selection);
+}
+
+/** Types a character as the keyboard would: at the caret, or over what is selected. */
 export function pressValueKey(editor, character) {
   const id = editor.getState().focusedRowId;
-  if (id) typeValue(editor, id, rowOf(editor, id).text + character);
+  if (!id) return;
+  const { text } = rowOf(editor, id);
+  const { start = text.length, end = start } = editor.selections.get(id) ?? {};
+  typeValue(editor, id, text.slice(0, start) + character + text.slice(end));
+  noteSelection(editor, id, { start: start + 1, end: start + 1 });
 }
 
 /** From a value to the next one, or from the name (no `id`) to the first. */

@@ -1,5 +1,6 @@
 import { t } from "@/constants/strings";
 import { DECIMAL_MARK } from "@/device/locale";
+import { isAwaitingAddition } from "@/hooks/editor/editorSession";
 import { tellFailure, tellUser } from "@/hooks/store/useFeedbackStore";
 import { showSavedItem } from "@/hooks/store/useItemStore";
 import { judgePlan } from "@/hooks/store/usePlanStore";
@@ -7,20 +8,19 @@ import { readDraft } from "@/rules/editor/readDraft";
 import { failureCode } from "@/rules/errors";
 import { saveItem } from "@/services/items";
 
-const isWaiting = (state) => state.isAddingPhoto || state.isLocating;
-
 // A photo or a position that is on its way belongs to this save.
 const additionsDone = (editor) =>
   new Promise((resolve) => {
     const stop = editor.subscribe((state) => {
-      if (isWaiting(state)) return;
+      if (isAwaitingAddition(state)) return;
       stop();
       resolve();
     });
   });
 
 async function checkAndSave(editor, navigation) {
-  if (isWaiting(editor.getState())) await additionsDone(editor);
+  if (isAwaitingAddition(editor.getState())) await additionsDone(editor);
+  if (editor.getState().phase !== "saving") return;
   const { problems, content, dropped } = readDraft(editor.getState().draft, DECIMAL_MARK);
   editor.setState({ problems });
   if (editor.form.showFirstProblem(problems)) return;

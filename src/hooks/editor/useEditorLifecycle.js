@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { t } from "@/constants/strings";
 import { watchForeground } from "@/device/foreground";
-import { useEditor, useEditorState } from "@/hooks/editor/editorSession";
+import { isAwaitingAddition, useEditor, useEditorState } from "@/hooks/editor/editorSession";
 import { addPhoto } from "@/hooks/editor/photoActions";
 import { discardQuestion, useLeaveGuard } from "@/hooks/form/useLeaveGuard";
 import { askUser, tellUser } from "@/hooks/store/useFeedbackStore";
@@ -18,7 +18,10 @@ function discard(editor) {
 }
 
 async function mayLeave(editor) {
-  if (editor.getState().phase === "editing" && (await askUser(discardQuestion()))) discard(editor);
+  const state = editor.getState();
+  const mayDiscard =
+    state.phase === "editing" || (state.phase === "saving" && isAwaitingAddition(state));
+  if (mayDiscard && (await askUser(discardQuestion()))) discard(editor);
   return editor.getState().phase === "closed";
 }
 
@@ -27,7 +30,7 @@ export function useEditorLifecycle() {
   const editor = useEditor();
   const storeSoon = useDebouncedCallback(editor.storeDraft, DRAFT_PAUSE, DRAFT_TIMING);
 
-  useLeaveGuard(useEditorState(editor.hasChanges), () => mayLeave(editor));
+  useLeaveGuard(useEditorState(editor.isUnfinished), () => mayLeave(editor));
 
   useEffect(() => {
     const stopWatchingDraft = editor.subscribe((state, before) => {
@@ -38,8 +41,9 @@ export function useEditorLifecycle() {
       stopWatchingDraft();
       stopWatchingApp();
       storeSoon.cancel();
-      // With changes still open the screen has crashed, and the stored draft is their only copy.
-      if (!editor.hasChanges(editor.getState())) discard(editor);
+      // Still unfinished, it was not the user who closed it: the draft is the work's only copy.
+      if (editor.isUnfinished(editor.getState())) editor.storeDraft();
+      else discard(editor);
     };
   }, [editor, storeSoon]);
 

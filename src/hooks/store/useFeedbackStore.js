@@ -8,8 +8,10 @@ export const useFeedbackStore = create(() => ({ overlay: null, result: null }));
 const { getState, setState } = useFeedbackStore;
 let lastId = 0;
 
+export const closeOverlay = () => getState().overlay?.close();
+
 function openOverlay(kind, props) {
-  getState().overlay?.close();
+  closeOverlay();
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const id = ++lastId;
@@ -31,4 +33,8 @@ export const tellUser = (text) => setState({ result: { id: ++lastId, text } });
 
 export const hideResult = () => setState({ result: null });
 
-export const tellFailure = (error, fallback) => tellUser(describeFailure(error, fallback).title);
+export function tellFailure(error, fallback) {
+  // The keyboard would cover the message.
+  Keyboard.dismiss();
+  tellUser(describeFailure(error, fallback).title);
+}

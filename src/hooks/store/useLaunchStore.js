@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { watchForeground } from "@/device/foreground";
+import { closeOverlay } from "@/hooks/store/useFeedbackStore";
 import { showCollection, showOpenItem } from "@/hooks/store/useItemStore";
 import { recheckPlan } from "@/hooks/store/usePlanStore";
 import { describeFailure } from "@/rules/errors";
@@ -38,6 +39,19 @@ export async function launchApp() {
   } catch (error) {
     showFailure(error);
   }
+}
+
+let launch = null;
+
+export function launchOnce() {
+  launch ??= launchApp();
+}
+
+/** Android may take the screens down and keep the process. Their return is then a new launch. */
+export function endLaunch() {
+  launch = null;
+  closeOverlay();
+  setState({ isReady: false, failure: null });
 }
 
 export const forgetUnfinishedEdit = () => setState({ unfinishedEdit: null });
