@@ -30,7 +30,6 @@ export const SIZE = {
   photoTile: scaled(104),
   badge: scaled(57),
   icon: scaled(22),
-  iconSmall: scaled(17),
   iconLarge: scaled(28),
   iconHuge: scaled(76),
 };

@@ -1,5 +1,9 @@
 // expo-sqlite's async calls on sql.js, which is real SQLite.
 
+/** The rows of a sql.js result, as objects. */
+const recordsOf = ([{ columns, values } = { values: [] }]) =>
+  values.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value])));
+
 /** `beforeCall(sql)` runs first in every call, and may throw to fail it. */
 function connectionTo(database, beforeCall = () => {}) {
   async function call(sql, params) {
@@ -9,10 +13,7 @@ function connectionTo(database, beforeCall = () => {}) {
     return database.exec(sql, params);
   }
 
-  async function getAllAsync(sql, params) {
-    const [{ columns, values } = { values: [] }] = await call(sql, params);
-    return values.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value])));
-  }
+  const getAllAsync = async (sql, params) => recordsOf(await call(sql, params));
 
   return {
     execAsync: async (sql) => void (await call(sql)),
@@ -22,4 +23,4 @@ function connectionTo(database, beforeCall = () => {}) {
   };
 }
 
-module.exports = { connectionTo };
+module.exports = { connectionTo, recordsOf };

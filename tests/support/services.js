@@ -1,6 +1,7 @@
 // The app without its screens.
 import { readFileSync } from "node:fs";
 import path from "node:path";
+import { recordsOf } from "../standIns/sqlite";
 import { phone, startProcess } from "./process";
 import { idOf } from "./seededData";
 
@@ -89,12 +90,8 @@ export const contentOf = (number, changes) => ({
   ...changes,
 });
 
-const rowsOf = (table, order, condition = "true") => {
-  const [{ columns, values } = { values: [] }] = phone.database.exec(
-    `SELECT * FROM ${table} WHERE ${condition} ORDER BY ${order}`,
-  );
-  return values.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value])));
-};
+const rowsOf = (table, order, condition = "true") =>
+  recordsOf(phone.database.exec(`SELECT * FROM ${table} WHERE ${condition} ORDER BY ${order}`));
 
 /** The user's data straight from SQL and the disk, each photo as its bytes and not its name. */
 export const storedData = () => ({

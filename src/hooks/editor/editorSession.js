@@ -12,6 +12,10 @@ import { removePhotos } from "@/services/photos";
 
 export const isAwaitingAddition = (state) => state.isAddingPhoto || state.isLocating;
 
+/** Neither closed nor being written, so the draft may still be stored or discarded. */
+export const isDraftOpen = (state) =>
+  state.phase === "editing" || (state.phase === "saving" && isAwaitingAddition(state));
+
 /** For a new item or else the open one. `draft` is given when an unfinished edit is reopened. */
 export function createEditor({ isNew, draft }) {
   const saved = isNew
@@ -54,8 +58,7 @@ export function createEditor({ isNew, draft }) {
     /** The stored draft is a safety net: if it cannot be written, Save still reports for itself. */
     async storeDraft() {
       const state = store.getState();
-      if (state.phase === "closed" || (state.phase === "saving" && !isAwaitingAddition(state)))
-        return;
+      if (!isDraftOpen(state)) return;
       await (isUnfinished(state) ? keepDraft(state.draft) : forgetDraft()).catch(() => {});
     },
     /** A Save that waits for a photo or a position must not go ahead without it. */

@@ -4,7 +4,7 @@ import { newId } from "@/device/ids";
 import { DECIMAL_MARK } from "@/device/locale";
 import { useSettingsStore } from "@/hooks/store/useSettingsStore";
 import { rowFieldKey } from "@/rules/editor/formCheck";
-import { nextRow, withRowMoved } from "@/rules/editor/rows";
+import { nextRow, withoutRow, withRowChanged, withRowMoved } from "@/rules/editor/rows";
 import { showNumber } from "@/rules/numbers";
 import { readTypedValue } from "@/rules/typedValue";
 
@@ -13,8 +13,7 @@ const indexOf = (editor, id) => rowsOf(editor).findIndex((row) => row.id === id)
 const rowOf = (editor, id) => rowsOf(editor)[indexOf(editor, id)];
 
 function changeRow(editor, id, changes, part) {
-  const rows = rowsOf(editor).map((row) => (row.id === id ? { ...row, ...changes } : row));
-  editor.edit({ rows }, rowFieldKey(id, part));
+  editor.edit({ rows: withRowChanged(rowsOf(editor), id, changes) }, rowFieldKey(id, part));
 }
 
 export const typeLabel = (editor, id, label) => changeRow(editor, id, { label }, "label");
@@ -79,7 +78,7 @@ export function addRow(editor) {
 
 export function removeRow(editor, id) {
   leaveValue(editor, id);
-  editor.edit({ rows: rowsOf(editor).filter((row) => row.id !== id) });
+  editor.edit({ rows: withoutRow(rowsOf(editor), id) });
 }
 
 export const moveRow = (editor, from, to) =>

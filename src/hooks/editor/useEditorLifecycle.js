@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { t } from "@/constants/strings";
 import { watchForeground } from "@/device/foreground";
-import { isAwaitingAddition, useEditor, useEditorState } from "@/hooks/editor/editorSession";
+import { isDraftOpen, useEditor, useEditorState } from "@/hooks/editor/editorSession";
 import { addPhoto } from "@/hooks/editor/photoActions";
 import { discardQuestion, useLeaveGuard } from "@/hooks/form/useLeaveGuard";
 import { askUser, tellUser } from "@/hooks/store/useFeedbackStore";
@@ -18,10 +18,7 @@ function discard(editor) {
 }
 
 async function mayLeave(editor) {
-  const state = editor.getState();
-  const mayDiscard =
-    state.phase === "editing" || (state.phase === "saving" && isAwaitingAddition(state));
-  if (mayDiscard && (await askUser(discardQuestion()))) discard(editor);
+  if (isDraftOpen(editor.getState()) && (await askUser(discardQuestion()))) discard(editor);
   return editor.getState().phase === "closed";
 }
 

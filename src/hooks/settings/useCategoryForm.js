@@ -8,7 +8,7 @@ import { showCategories, useItemStore } from "@/hooks/store/useItemStore";
 import { useSettingsStore } from "@/hooks/store/useSettingsStore";
 import { rowFieldKey } from "@/rules/editor/formCheck";
 import { readCategoryForm } from "@/rules/editor/readCategoryForm";
-import { nextRow } from "@/rules/editor/rows";
+import { nextRow, withoutRow, withRowChanged } from "@/rules/editor/rows";
 import { sameData } from "@/rules/sameData";
 import { deleteCategory, saveCategory } from "@/services/categories";
 
@@ -68,11 +68,8 @@ export function useCategoryForm(navigation, categoryId) {
     problems,
     setName: (name) => change(() => ({ name }), "name"),
     changeRow: (id, changes) =>
-      change(
-        ({ rows }) => ({ rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)) }),
-        rowFieldKey(id, "label"),
-      ),
-    removeRow: (id) => change(({ rows }) => ({ rows: rows.filter((row) => row.id !== id) })),
+      change(({ rows }) => ({ rows: withRowChanged(rows, id, changes) }), rowFieldKey(id, "label")),
+    removeRow: (id) => change(({ rows }) => ({ rows: withoutRow(rows, id) })),
     addRow() {
       const id = newId();
       change(({ rows }) => ({

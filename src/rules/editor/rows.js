@@ -41,3 +41,8 @@ export function withRowMoved(rows, from, to) {
   moved.splice(to, 0, ...moved.splice(from, 1));
   return moved;
 }
+
+export const withRowChanged = (rows, id, changes) =>
+  rows.map((row) => (row.id === id ? { ...row, ...changes } : row));
+
+export const withoutRow = (rows, id) => rows.filter((row) => row.id !== id);
